@@ -1,0 +1,95 @@
+import { mat4 } from 'gl-matrix';
+import { getVertex, type Matrix4, type TrackedFrame } from '../mesh/meshFrame';
+import { LANDMARKS, LOOPS, QUADS, VERTEX_COUNT } from '../mesh/topology';
+import {
+  computeScreenMatrix,
+  projectPosition,
+  projectVertices,
+  type ViewGeometry,
+} from './projection';
+import { computeBounds, type Bounds, type Point, type Size } from './shapes';
+
+/** One frame in view coordinates; the input of every face layer. */
+export interface ProjectedMesh extends Size {
+  /** Face-space positions, in metres. */
+  vertices: Float32Array;
+  /** Flat `[x, y, …]` in view points. */
+  points: Float32Array;
+  /** 1 for each vertex that belongs to a front-facing quad, otherwise 0. */
+  visibility: Uint8Array;
+  /** Face space to view points; see `projectPosition`. */
+  matrix: Matrix4;
+}
+
+/** The head turns too little in this many frames for stale visibility to show. */
+const VISIBILITY_REFRESH_INTERVAL = 4;
+
+const QUAD_VERTEX_IDS = QUADS.flat();
+
+function computeVisibility(points: Float32Array, matrix: Matrix4): Uint8Array {
+  // Every reflection between face space and the view flips both the winding and the determinant.
+  const isFrontAreaNegative = mat4.determinant(matrix) > 0;
+  const visibility = new Uint8Array(VERTEX_COUNT);
+  const vertexIds = QUAD_VERTEX_IDS;
+  for (let offset = 0, count = vertexIds.length; offset < count; ) {
+    const a = vertexIds[offset++];
+    const b = vertexIds[offset++];
+    const c = vertexIds[offset++];
+    const d = vertexIds[offset++];
+    const isAreaNegative =
+      (points[c * 2] - points[a * 2]) * (points[d * 2 + 1] - points[b * 2 + 1]) <
+      (points[c * 2 + 1] - points[a * 2 + 1]) * (points[d * 2] - points[b * 2]);
+    if (isAreaNegative === isFrontAreaNegative) {
+      visibility[a] = visibility[b] = visibility[c] = visibility[d] = 1;
+    }
+  }
+  return visibility;
+}
+
+/** Projects a frame. Visibility is computed unless `knownVisibility` is given. */
+export function projectMesh(
+  trackedFrame: TrackedFrame,
+  view: ViewGeometry,
+  knownVisibility?: Uint8Array,
+): ProjectedMesh {
+  const { vertices } = trackedFrame.frame;
+  const matrix = computeScreenMatrix(trackedFrame, view);
+  const points = projectVertices(vertices, matrix);
+  const visibility = knownVisibility ?? computeVisibility(points, matrix);
+  return { vertices, points, visibility, matrix, width: view.width, height: view.height };
+}
+
+export type MeshProjector = (trackedFrame: TrackedFrame, view: ViewGeometry) => ProjectedMesh;
+
+/** Returns a `projectMesh` for consecutive frames that refreshes visibility every fourth call. */
+export function createMeshProjector(): MeshProjector {
+  let callCount = 0;
+  let visibility: Uint8Array | undefined;
+  return (trackedFrame, view) => {
+    const isRefreshDue = callCount++ % VISIBILITY_REFRESH_INTERVAL === 0;
+    const mesh = projectMesh(trackedFrame, view, isRefreshDue ? undefined : visibility);
+    visibility = mesh.visibility;
+    return mesh;
+  };
+}
+
+export function getVertexPoint({ points }: ProjectedMesh, vertexId: number): Point {
+  return { x: points[vertexId * 2], y: points[vertexId * 2 + 1] };
+}
+
+/** Returns the on-screen distance from the top of the mesh to the chin, in points. */
+export function measureFaceHeight(mesh: ProjectedMesh): number {
+  const top = getVertexPoint(mesh, LANDMARKS.meshTop);
+  const chin = getVertexPoint(mesh, LANDMARKS.menton);
+  return Math.hypot(chin.x - top.x, chin.y - top.y);
+}
+
+/** Returns the on-screen bounds of the face without projecting the whole mesh. */
+export function computeFaceBounds(trackedFrame: TrackedFrame, view: ViewGeometry): Bounds {
+  const matrix = computeScreenMatrix(trackedFrame, view);
+  return computeBounds(
+    [...LOOPS.outer, LANDMARKS.pronasale].map(vertexId =>
+      projectPosition(matrix, getVertex(trackedFrame.frame.vertices, vertexId)),
+    ),
+  );
+}
