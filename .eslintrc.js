@@ -43,7 +43,14 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2022: true },
-  ignorePatterns: ['dist/', 'android/', 'ios/', 'test-results/', '!.eslintrc.js', '!.prettierrc.js'],
+  ignorePatterns: [
+    'dist/',
+    'android/',
+    'ios/',
+    'test-results/',
+    '!.eslintrc.js',
+    '!.prettierrc.js',
+  ],
   rules: { 'no-bitwise': 'off' },
   overrides: [
     { files: ['*.mts', '*.mjs'], parser: '@typescript-eslint/parser' },

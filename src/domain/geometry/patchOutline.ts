@@ -28,7 +28,9 @@ const BOUNDARY_LOOPS = [LOOPS.outer, LOOPS.mouth, LOOPS.eyeLeft, LOOPS.eyeRight]
 /** Maps each directed edge to the next vertex of the quad on its left. */
 const NEXT_VERTEX_IN_QUAD = new Map(
   QUADS.flatMap(quad =>
-    quad.map((id, index) => [encodeEdge(id, quad[(index + 1) % 4]), quad[(index + 2) % 4]] as const),
+    quad.map(
+      (id, index) => [encodeEdge(id, quad[(index + 1) % 4]), quad[(index + 2) % 4]] as const,
+    ),
   ),
 );
 

@@ -31,7 +31,7 @@ function computeVisibility(points: Float32Array, matrix: Matrix4): Uint8Array {
   const isFrontAreaNegative = mat4.determinant(matrix) > 0;
   const visibility = new Uint8Array(VERTEX_COUNT);
   const vertexIds = QUAD_VERTEX_IDS;
-  for (let offset = 0, count = vertexIds.length; offset < count; ) {
+  for (let offset = 0, count = vertexIds.length; offset < count;) {
     const a = vertexIds[offset++];
     const b = vertexIds[offset++];
     const c = vertexIds[offset++];

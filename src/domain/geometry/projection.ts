@@ -49,7 +49,7 @@ export function projectPosition(matrix: Matrix4, position: Vector3): Point {
 export function projectVertices(vertices: Float32Array, matrix: Matrix4): Float32Array {
   const [xx, yx, , wx, xy, yy, , wy, xz, yz, , wz, xOffset, yOffset, , wOffset] = matrix;
   const points = new Float32Array(VERTEX_COUNT * 2);
-  for (let source = 0, target = 0, count = points.length; target < count; ) {
+  for (let source = 0, target = 0, count = points.length; target < count;) {
     const x = vertices[source++];
     const y = vertices[source++];
     const z = vertices[source++];

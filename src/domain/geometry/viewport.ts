@@ -65,7 +65,12 @@ export function constrainViewport(viewport: Viewport, visibleArea: Bounds, size:
 }
 
 /** Returns the viewport that centres `content` in `area` and scales it to `fillRatio` of it. */
-export function fitViewport(content: Bounds, area: Bounds, size: Size, fillRatio: number): Viewport {
+export function fitViewport(
+  content: Bounds,
+  area: Bounds,
+  size: Size,
+  fillRatio: number,
+): Viewport {
   const scale =
     fillRatio *
     Math.min(

@@ -11,7 +11,7 @@ function buildEdgeSequence(): number[] {
   const sequence: number[] = [];
   const appendPolyline = (startId: number): void => {
     sequence.push(MOVE_INDEX, startId);
-    for (let vertexId = startId; unusedNeighbours[vertexId].length > 0; ) {
+    for (let vertexId = startId; unusedNeighbours[vertexId].length > 0;) {
       const nextId = unusedNeighbours[vertexId].pop()!;
       unusedNeighbours[nextId].splice(unusedNeighbours[nextId].indexOf(vertexId), 1);
       sequence.push(nextId);

@@ -4,13 +4,40 @@ import { VERTEX_COUNT } from '../mesh/topology';
 
 export const MAX_GUIDANCE_COUNT = 12;
 
-export const LEGEND_COLOURS = ['gold', 'blue', 'rose', 'warmRed', 'mint', 'violet', 'cyan'] as const;
+export const LEGEND_COLOURS = [
+  'gold',
+  'blue',
+  'rose',
+  'warmRed',
+  'mint',
+  'violet',
+  'cyan',
+] as const;
 export type LegendColour = (typeof LEGEND_COLOURS)[number];
 
-export const EFFECTS = ['advance', 'recede', 'lift', 'soften', 'warm', 'mattify', 'keepNatural', 'select'] as const;
+export const EFFECTS = [
+  'advance',
+  'recede',
+  'lift',
+  'soften',
+  'warm',
+  'mattify',
+  'keepNatural',
+  'select',
+] as const;
 export type Effect = (typeof EFFECTS)[number];
 
-export const PRODUCT_CATEGORIES = ['concealerLight', 'highlighterSoft', 'contourMatte', 'blush', 'lipTint', 'settingPowder', 'antiShinePowder', 'skinTint', 'none'] as const;
+export const PRODUCT_CATEGORIES = [
+  'concealerLight',
+  'highlighterSoft',
+  'contourMatte',
+  'blush',
+  'lipTint',
+  'settingPowder',
+  'antiShinePowder',
+  'skinTint',
+  'none',
+] as const;
 export type ProductCategory = (typeof PRODUCT_CATEGORIES)[number];
 
 export const ratioDefSchema = v.object({

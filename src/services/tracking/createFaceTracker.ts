@@ -29,7 +29,12 @@ function extractFirstFace({ faces, projection }: MeshSample): TrackedFrame | nul
   }
   const capturedAt = new Date().toISOString();
   return {
-    frame: { vertexCount: VERTEX_COUNT, vertices: resampleVertices(vertices), transform, capturedAt },
+    frame: {
+      vertexCount: VERTEX_COUNT,
+      vertices: resampleVertices(vertices),
+      transform,
+      capturedAt,
+    },
     projection,
   };
 }
@@ -99,7 +104,9 @@ export function createFaceTracker(source: MeshSource): FaceTracker {
     async freezePreview() {
       const newestFrame = latestFrame.getValue();
       if (!newestFrame) {
-        throw new Error(`freezePreview requires a tracked face, but status is ${status.getValue()}`);
+        throw new Error(
+          `freezePreview requires a tracked face, but status is ${status.getValue()}`,
+        );
       }
       const recentVertices = history.map(entry => entry.vertices);
       const sample = await source.freezePicture();
