@@ -14,12 +14,12 @@ export function hasStrokeOnBothSides(region: string): boolean {
 
 /**
  * Returns an item's arrow, and its mirror image when the item covers both sides or is the lips.
- * A mirrored arrow whose tip would miss a painted patch is left out.
+ * A mirrored arrow is left out when its tip would miss a painted patch or meet the first tip.
  */
 export function getArrows(item: Guidance): [fromId: number, toId: number][] {
   const arrow: Segment = [item.arrowFrom, item.arrowTo];
   const mirroredArrow = mirrorArrow(arrow);
-  return hasStrokeOnBothSides(item.region) && item.vertexIds.includes(mirroredArrow[1])
-    ? [arrow, mirroredArrow]
-    : [arrow];
+  const [, mirroredTipId] = mirroredArrow;
+  const hasMirroredTip = mirroredTipId !== item.arrowTo && item.vertexIds.includes(mirroredTipId);
+  return hasStrokeOnBothSides(item.region) && hasMirroredTip ? [arrow, mirroredArrow] : [arrow];
 }

@@ -61,8 +61,8 @@ function preferIds(vertexIds: number[], predicate: (vertexId: number) => boolean
 }
 
 /**
- * Returns an arrow that runs through the middle of `selection` along the stroke of `effect`, on
- * the side of the face that holds more of it. Its tip is selected; its tail is any vertex.
+ * Returns an arrow that runs through the middle of `selection` along the stroke of `effect`. A
+ * selection in two halves gets it on the larger one. Its tip is selected; its tail is any vertex.
  */
 export function computeManualArrow(
   vertices: Float32Array,
@@ -73,7 +73,12 @@ export function computeManualArrow(
   const selectedIds = [...selection];
   const [midlineX] = computeCentroid(vertices, MIDLINE_VERTEX_IDS);
   const sideSign = computeCentroid(vertices, selectedIds)[0] < midlineX ? -1 : 1;
-  const sideIds = preferIds(selectedIds, id => (vertices[id * 3] - midlineX) * sideSign >= 0);
+  const isMirrored = hasStrokeOnBothSides(region);
+  const isCentral = !isMirrored && MIDLINE_VERTEX_IDS.some(id => selection.has(id));
+  const sideIds = preferIds(
+    selectedIds,
+    id => isCentral || (vertices[id * 3] - midlineX) * sideSign >= 0,
+  );
 
   const faceWidth = measureDistance(vertices, LANDMARKS.zygionLeft, LANDMARKS.zygionRight);
   const [strokeX, strokeY] = getStrokeDirection(region, effect);
@@ -83,7 +88,7 @@ export function computeManualArrow(
   };
 
   const centreId = findNearestId(vertices, sideIds, computeCentroid(vertices, sideIds));
-  const tipIds = hasStrokeOnBothSides(region)
+  const tipIds = isMirrored
     ? preferIds(sideIds, id => selection.has(MIRROR_VERTEX_IDS[id]))
     : sideIds;
   const tipId = findNearestId(vertices, tipIds, moveAlongStroke(centreId, ARROW_LENGTH / 2));
