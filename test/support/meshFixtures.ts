@@ -1,6 +1,6 @@
 import { vec3 } from 'gl-matrix';
 import replayFaces from '../../dev/tracking/replayFaces.json';
-import type { Effect, Guidance } from '../../src/domain/guidance/guidanceSchema';
+import type { Effect, Guidance, RatioDef } from '../../src/domain/guidance/guidanceSchema';
 import { createManualGuidance } from '../../src/domain/guidance/manualGuidance';
 import { DEFAULT_TREATMENTS } from '../../src/domain/guidance/treatments';
 import { RATIO_DEFS } from '../../src/domain/measurement/ratios';
@@ -41,13 +41,17 @@ export function createManualItem(
   return createManualGuidance({ id, vertexIds, option, vertices: REFERENCE_VERTICES });
 }
 
+export function getRatioDef(ratioId: string): RatioDef {
+  return RATIO_DEFS.find(({ id }) => id === ratioId)!;
+}
+
 /** Returns a copy of `vertices` with a ratio's numerator resized about its midpoint to `value`. */
 export function setRatioValue(
   vertices: Float32Array,
   ratioId: string,
   value: number,
 ): Float32Array {
-  const { vertexA, vertexB, vertexC, vertexD } = RATIO_DEFS.find(({ id }) => id === ratioId)!;
+  const { vertexA, vertexB, vertexC, vertexD } = getRatioDef(ratioId);
   const scale =
     (value * measureDistance(vertices, vertexC, vertexD)) /
     measureDistance(vertices, vertexA, vertexB);
