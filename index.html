@@ -8,7 +8,8 @@
     <title>Chiaro</title>
   </head>
   <body>
-    <div id="root"></div>
+    <main id="root"></main>
+    <aside id="toolbar" aria-label="Development tools"></aside>
     <script type="module" src="/dev/main.tsx"></script>
   </body>
 </html>

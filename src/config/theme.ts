@@ -11,7 +11,6 @@ export const colours = {
   track: 'rgba(255, 255, 255, 0.24)',
   /** Background of a control over the camera; keeps 4.5:1 text contrast on a white picture. */
   floating: 'rgba(22, 22, 22, 0.84)',
-  backdrop: 'rgba(0, 0, 0, 0.7)',
   transparent: 'transparent',
   text: '#FFFFFF',
   textSecondary: 'rgba(255, 255, 255, 0.68)',
@@ -76,6 +75,9 @@ export const typography = {
   captionStrong: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** Limit of the system text scale for icon captions in bars of fixed width. */
+export const COMPACT_FONT_SCALE = 1.4;
+
 export const radii = { card: 16, dialog: 20, sheet: 24, round: 999 } as const;
 
 export const sizes = {
@@ -84,9 +86,12 @@ export const sizes = {
   tabBar: 64,
   screenMargin: 16,
   sidePanel: 400,
+  dialog: 400,
   /** Maximum width of a column of text or controls on a tablet. */
   readableWidth: 560,
 } as const;
+
+export const shadows = { floating: '0 8px 24px rgba(0, 0, 0, 0.45)' } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.4, dimmed: 0.3 } as const;
 

@@ -10,13 +10,29 @@ export interface ViewGeometry extends Size {
   viewport: Viewport;
 }
 
+/** No camera picture is narrower than this, so a view of this aspect ratio magnifies none. */
+const MIN_PICTURE_ASPECT = 9 / 16;
+
+/**
+ * Returns the size of the camera view for a stage. It overhangs a narrow stage, so that the picture
+ * still reaches the edges when it shrinks to fit above a sheet.
+ */
+export function getPictureSize({ width, height }: Size): Size {
+  return {
+    width: Math.max(width, height * MIN_PICTURE_ASPECT),
+    height: Math.max(height, width * MIN_PICTURE_ASPECT),
+  };
+}
+
 /** Returns the homogeneous matrix from face space to view points, with +y down. */
 export function computeScreenMatrix(
   { frame, projection }: TrackedFrame,
   { width, height, mirror, viewport }: ViewGeometry,
 ): Matrix4 {
   const pictureAspect = Math.abs(projection[5] / projection[0]);
-  const halfPictureHeight = (Math.max(height, width / pictureAspect) * viewport.scale) / 2;
+  const picture = getPictureSize({ width, height });
+  const halfPictureHeight =
+    (Math.max(picture.height, picture.width / pictureAspect) * viewport.scale) / 2;
   const matrix: Matrix4 = [];
   mat4.fromTranslation(matrix, [
     width / 2 + viewport.translateX,

@@ -34,6 +34,18 @@ export function computeBounds(points: readonly Point[]): Bounds {
   };
 }
 
+/** Returns true unless `inner` reaches more than `tolerance` past an edge of `outer`. */
+export function containsBounds(outer: Bounds, inner: Bounds, tolerance: number): boolean {
+  return (
+    Math.max(
+      outer.left - inner.left,
+      outer.top - inner.top,
+      inner.right - outer.right,
+      inner.bottom - outer.bottom,
+    ) <= tolerance
+  );
+}
+
 /** Even-odd containment test. */
 export function isPointInPolygon({ x, y }: Point, polygon: readonly Point[]): boolean {
   let isInside = false;

@@ -1,0 +1,5 @@
+import type { PairingServices } from '../../src/services/pairing/pairingServices';
+
+export function createBrowserPairingServices(): PairingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Plugin } from 'vite';
+
+export function createTcpRelayPlugin(): Plugin {
+  return { name: 'chiaro-tcp-relay' };
+}

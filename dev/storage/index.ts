@@ -1,0 +1,5 @@
+import type { StorageServices } from '../../src/services/storage/storageServices';
+
+export function createBrowserStorageServices(): StorageServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BrowserCamera } from '../browserCamera';
+
+export function createWebcamCamera(): BrowserCamera {
+  throw new Error('createWebcamCamera is not implemented');
+}

@@ -1,0 +1,50 @@
+import { useId, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ClipPath, Defs, G, Rect } from 'react-native-svg';
+import { durationsMs } from '../../config/theme';
+import {
+  getVertexPoint,
+  measureFaceHeight,
+  type ProjectedMesh,
+} from '../../domain/geometry/projectedMesh';
+import { LANDMARKS } from '../../domain/mesh/topology';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { runTransition } from '../stage/runTransition';
+
+interface SweepClipProps {
+  mesh: ProjectedMesh;
+  /** Each increase starts one sweep. */
+  sweepCount: number;
+  children: ReactNode;
+}
+
+/** The sweep starts below the forehead, so that the first frame already answers the tap. */
+const INITIAL_PROGRESS = 0.3;
+
+/** Reveals its children from the top of the face to the bottom. */
+export function SweepClip({ mesh, sweepCount, children }: SweepClipProps): ReactElement {
+  const clipId = useId();
+  const isMotionReduced = useReducedMotion();
+  const [progress, setProgress] = useState(1);
+  const previousCount = useRef(sweepCount);
+  useLayoutEffect(() => {
+    const isSweepDue = sweepCount > previousCount.current && !isMotionReduced;
+    previousCount.current = sweepCount;
+    return runTransition(isSweepDue ? durationsMs.long : 0, setProgress);
+  }, [sweepCount, isMotionReduced]);
+
+  if (progress === 1) {
+    return <G>{children}</G>;
+  }
+  const revealedRatio = INITIAL_PROGRESS + (1 - INITIAL_PROGRESS) * progress;
+  const edgeY = getVertexPoint(mesh, LANDMARKS.meshTop).y + measureFaceHeight(mesh) * revealedRatio;
+  return (
+    <>
+      <G clipPath={`url(#${clipId})`}>{children}</G>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect width={mesh.width} height={Math.max(edgeY, 0)} />
+        </ClipPath>
+      </Defs>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes } from '../../config/theme';
+
+interface SheetFooterProps {
+  children: ReactNode;
+}
+
+/** The row of large buttons that stays under a sheet's scrolling content. */
+export function SheetFooter({ children }: SheetFooterProps): ReactElement {
+  return <View style={styles.footer}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingTop: 8,
+    paddingHorizontal: sizes.screenMargin,
+  },
+});

@@ -1,0 +1,47 @@
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colours } from '../../config/theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Controls between the title and the close button. */
+  children?: ReactNode;
+  /** Adds a "Close" button. Omit it only when the screen offers another way to close the sheet. */
+  onClose?: () => void;
+}
+
+export function SheetHeader({
+  title,
+  subtitle,
+  children,
+  onClose,
+}: SheetHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" colour={colours.textSecondary}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.controls}>
+        {children}
+        {onClose && <IconButton icon={faXmark} label="Close" onPress={onClose} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  titles: { flexGrow: 1, flexBasis: 112, paddingLeft: 4 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

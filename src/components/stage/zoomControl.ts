@@ -1,0 +1,49 @@
+import { getBoundsCentre, type Bounds, type Point, type Size } from '../../domain/geometry/shapes';
+import {
+  constrainViewport,
+  MIN_ZOOM,
+  zoomViewport,
+  type Viewport,
+} from '../../domain/geometry/viewport';
+import type { AnimatedViewport } from './stageViewport';
+
+/** The user's zoom commands. Each keeps the scale within 1×–5× and the pan within the picture. */
+export interface ZoomControl {
+  scaleBy(factor: number, focalPoint: Point): void;
+  panBy(deltaX: number, deltaY: number): void;
+  /** Moves to the next whole scale in `direction`. */
+  stepZoom(direction: 1 | -1): void;
+  toggleZoom(focalPoint: Point): void;
+}
+
+const DOUBLE_TAP_SCALE = 2.5;
+
+export function createZoomControl(
+  zoom: AnimatedViewport,
+  size: Size,
+  visibleArea: Bounds,
+  durationMs: number,
+): ZoomControl {
+  const moveZoom = (viewport: Viewport, transitionMs?: number): void =>
+    zoom.moveTo(constrainViewport(viewport, visibleArea, size), transitionMs);
+  return {
+    scaleBy(factor, focalPoint) {
+      const viewport = zoom.getTarget();
+      moveZoom(zoomViewport(viewport, viewport.scale * factor, focalPoint, size));
+    },
+    panBy(deltaX, deltaY) {
+      const { scale, translateX, translateY } = zoom.getTarget();
+      moveZoom({ scale, translateX: translateX + deltaX, translateY: translateY + deltaY });
+    },
+    stepZoom(direction) {
+      const viewport = zoom.getTarget();
+      const scale = (direction > 0 ? Math.floor : Math.ceil)(viewport.scale + direction);
+      moveZoom(zoomViewport(viewport, scale, getBoundsCentre(visibleArea), size), durationMs);
+    },
+    toggleZoom(focalPoint) {
+      const viewport = zoom.getTarget();
+      const scale = viewport.scale > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_SCALE;
+      moveZoom(zoomViewport(viewport, scale, focalPoint, size), durationMs);
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import { getArrows } from '../guidance/arrows';
+import type { Guidance } from '../guidance/guidanceSchema';
+import { memoiseByReference } from '../memoiseByReference';
+import { formatPoint } from './pathUnits';
+import { isArrowShown } from './planGroups';
+import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from './projectedMesh';
+import { clampValue, type Point } from './shapes';
+
+export interface Badge extends Point {
+  item: Guidance;
+  stepNumber: number;
+}
+
+export interface ArrowLayout {
+  /** Every shaft and head, in path units. */
+  path: string;
+  /** In view points; no two overlap. */
+  badges: Badge[];
+  /** Factor for line widths and badges, so that they suit the size of the face. */
+  markScale: number;
+}
+
+/** Sizes in points at a `markScale` of 1, which suits a face of `NOMINAL_FACE_HEIGHT`. */
+export const BADGE_RADIUS = 9;
+const NOMINAL_FACE_HEIGHT = 310;
+const HEAD_LENGTH = 6;
+const HEAD_HALF_WIDTH = 3.6;
+/** A badge backs away from a short arrow until this much lies between its centre and the tip. */
+const MIN_BADGE_TO_TIP = 22;
+const BADGE_GAP = 1.5;
+
+const getCachedArrows = memoiseByReference(getArrows);
+
+/** Moves `badge` straight away from the first badge that it overlaps, until it overlaps none. */
+function separateBadge(badge: Badge, placedBadges: readonly Badge[], spacing: number): void {
+  const overlapsBadge = (other: Point): boolean =>
+    (badge.x - other.x) ** 2 + (badge.y - other.y) ** 2 < spacing * spacing;
+  const obstacle = placedBadges.find(overlapsBadge);
+  if (obstacle) {
+    const angle = Math.atan2(badge.y - obstacle.y, badge.x - obstacle.x);
+    for (let distance = spacing + 0.01; placedBadges.some(overlapsBadge); distance += 2) {
+      badge.x = obstacle.x + Math.cos(angle) * distance;
+      badge.y = obstacle.y + Math.sin(angle) * distance;
+    }
+  }
+}
+
+/** Lays out the arrows and numbered badges of `guidance`, which is in the order shown. */
+export function layOutArrows(
+  mesh: ProjectedMesh,
+  guidance: readonly Guidance[],
+  selectedIds: readonly string[],
+): ArrowLayout {
+  // Steps of a tenth keep stroke widths constant from one live frame to the next.
+  const markScale = clampValue(
+    Math.round((measureFaceHeight(mesh) / NOMINAL_FACE_HEIGHT) * 10) / 10,
+    0.8,
+    1.3,
+  );
+  const headLength = HEAD_LENGTH * markScale;
+  const headHalfWidth = HEAD_HALF_WIDTH * markScale;
+  const badges: Badge[] = [];
+  let path = '';
+  guidance.forEach((item, itemIndex) => {
+    if (!isArrowShown(item, selectedIds)) {
+      return;
+    }
+    const arrows = getCachedArrows(item).filter(arrow => mesh.visibility[arrow[1]] === 1);
+    arrows.forEach((arrow, arrowIndex) => {
+      const tail = getVertexPoint(mesh, arrow[0]);
+      const tip = getVertexPoint(mesh, arrow[1]);
+      const length = Math.hypot(tip.x - tail.x, tip.y - tail.y) || 1;
+      const unitX = (tip.x - tail.x) / length;
+      const unitY = (tip.y - tail.y) / length;
+      const baseX = tip.x - unitX * headLength;
+      const baseY = tip.y - unitY * headLength;
+      const tipToken = formatPoint(tip.x, tip.y);
+      path += `M${formatPoint(tail.x, tail.y)}${tipToken}`;
+      path += `M${formatPoint(baseX - unitY * headHalfWidth, baseY + unitX * headHalfWidth)}${tipToken}`;
+      path += formatPoint(baseX + unitY * headHalfWidth, baseY - unitX * headHalfWidth);
+      // Consecutive steps alternate between the two sides of the face.
+      if (item.colour !== 'mint' && arrowIndex === itemIndex % arrows.length) {
+        const distance = Math.max(length, MIN_BADGE_TO_TIP * markScale);
+        const badge = {
+          item,
+          stepNumber: itemIndex + 1,
+          x: tip.x - unitX * distance,
+          y: tip.y - unitY * distance,
+        };
+        separateBadge(badge, badges, (BADGE_RADIUS * 2 + BADGE_GAP) * markScale);
+        badges.push(badge);
+      }
+    });
+  });
+  return { path, badges, markScale };
+}

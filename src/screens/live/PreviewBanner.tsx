@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { LiveRegion } from '../../components/LiveRegion';
+import { colours, radii } from '../../config/theme';
+import type { Effect } from '../../domain/guidance/guidanceSchema';
+import { getEffectName } from '../../domain/guidance/phrases';
+import { useStoreDispatch } from '../../store/hooks';
+import { setPreviewEffect } from '../../store/slices/liveSlice';
+
+interface PreviewBannerProps {
+  effect: Effect;
+}
+
+/** Says that a lesson's principle is on the face in place of the plan. */
+export function PreviewBanner({ effect }: PreviewBannerProps): ReactElement {
+  const dispatch = useStoreDispatch();
+  const title = `Preview: ${getEffectName(effect)}`;
+  return (
+    <View style={styles.banner}>
+      <LiveRegion announcement={title} style={styles.text}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption" colour={colours.textSecondary}>
+          Your plan is unchanged
+        </AppText>
+      </LiveRegion>
+      <Button label="End preview" onPress={() => dispatch(setPreviewEffect(null))} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 4,
+    paddingLeft: 20,
+    borderRadius: radii.sheet + 2,
+    backgroundColor: colours.raised,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function PairingScreen(): ReactElement | null {
+  return null;
+}

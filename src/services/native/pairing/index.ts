@@ -1,0 +1,5 @@
+import type { PairingServices } from '../../pairing/pairingServices';
+
+export function createNativePairingServices(): PairingServices {
+  return {};
+}

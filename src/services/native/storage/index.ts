@@ -1,0 +1,5 @@
+import type { StorageServices } from '../../storage/storageServices';
+
+export function createNativeStorageServices(): StorageServices {
+  return {};
+}
