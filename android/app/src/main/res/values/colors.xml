@@ -1,0 +1,3 @@
+<resources>
+  <color name="screen_background">#131313</color>
+</resources>
