@@ -1,8 +1,11 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
 export type NativeFace = {
-  /** Packed little-endian Float32 `[x, y, z, …]` in metres: 1220 (ARKit) or 468 (ARCore) vertices. */
-  verticesBase64: string;
+  /**
+   * Flat `[x, y, z, …]` in metres: 1220 (ARKit) or 468 (ARCore) vertices. Codegen rejects
+   * `ArrayBuffer`, and base64 would have to be decoded by the interpreter on every frame.
+   */
+  vertices: number[];
   /** Column-major, face space to camera space, for the current interface orientation. */
   transform: number[];
 };

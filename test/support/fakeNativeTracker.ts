@@ -1,12 +1,11 @@
 import { mat4 } from 'gl-matrix';
 import { REFERENCE_VERTICES } from '../../src/domain/mesh/referenceFace';
-import { encodeVertices } from '../../src/domain/mesh/meshSnapshot';
 
 export function createNativeFrame(overrides = {}) {
   return {
     faces: [
       {
-        verticesBase64: encodeVertices(REFERENCE_VERTICES),
+        vertices: Array.from(REFERENCE_VERTICES),
         transform: mat4.fromTranslation([], [0.02, 0, -0.4]),
       },
     ],

@@ -1,7 +1,6 @@
 import { mat4 } from 'gl-matrix';
 import type { NativeFrame } from '../../../../specs/NativeFaceTracker';
 import { COORDINATE_COUNT, type Matrix4 } from '../../../domain/mesh/meshFrame';
-import { decodeVertices } from '../../../domain/mesh/meshSnapshot';
 import { resampleVertices } from '../../../domain/mesh/resampleVertices';
 import { MIRROR_VERTEX_IDS } from '../../../domain/mesh/topology';
 import type { MeshSample, RawFace } from '../../tracking/meshSource';
@@ -49,9 +48,9 @@ export function decodeNativeFrame(frame: NativeFrame): Omit<MeshSample, 'isLowLi
   const projection = reflectOutput(frame.projection);
   return {
     projection: isProjectionMirrored ? projection : reflectInput(projection),
-    faces: frame.faces.map(({ verticesBase64, transform }) =>
+    faces: frame.faces.map(({ vertices, transform }) =>
       removeReflection({
-        vertices: decodeVertices(verticesBase64),
+        vertices: new Float32Array(vertices),
         transform: isProjectionMirrored ? transform : reflectOutput(transform),
       }),
     ),

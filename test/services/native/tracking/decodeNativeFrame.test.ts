@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { mat4, quat, vec3 } from 'gl-matrix';
 import { REFERENCE_VERTICES } from '../../../../src/domain/mesh/referenceFace';
 import { getVertex } from '../../../../src/domain/mesh/meshFrame';
-import { encodeVertices } from '../../../../src/domain/mesh/meshSnapshot';
 import { MIRROR_VERTEX_IDS, VERTEX_COUNT } from '../../../../src/domain/mesh/topology';
 import { decodeNativeFrame } from '../../../../src/services/native/tracking/decodeNativeFrame';
 
@@ -55,7 +54,7 @@ const poseArbitrary = fc
 function decodeFace({ projection, transform, vertices }) {
   const sample = decodeNativeFrame({
     projection,
-    faces: [{ verticesBase64: encodeVertices(vertices), transform }],
+    faces: [{ vertices: Array.from(vertices), transform }],
   });
   return { projection: sample.projection, ...sample.faces[0] };
 }
