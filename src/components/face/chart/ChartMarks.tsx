@@ -1,0 +1,48 @@
+import { useId, type ReactElement } from 'react';
+import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
+import type { ChartPalette } from '../../../config/chartPalette';
+import type { ChartGroup } from '../../../domain/geometry/faceChart/chartTypes';
+
+interface ChartMarksProps extends ChartGroup {
+  /** The `idPrefix` of the chart's `ChartGradients`. */
+  idPrefix: string;
+  palette: ChartPalette;
+}
+
+export function ChartMarks({ clipPath, marks, idPrefix, palette }: ChartMarksProps): ReactElement {
+  const clipId = useId();
+  const flatColours: Partial<Record<string, string>> = palette.colours;
+  const elements = marks.map((mark, index) => {
+    const { paint, opacity } = mark;
+    const gradient = `url(#${idPrefix}${paint})`;
+    if ('transform' in mark) {
+      return (
+        <Circle
+          key={index}
+          r={1}
+          transform={mark.transform}
+          fill={gradient}
+          fillOpacity={opacity}
+        />
+      );
+    }
+    const brush = flatColours[paint] ?? gradient;
+    const paintProps = mark.strokeWidth
+      ? { fill: 'none', stroke: brush, strokeOpacity: opacity, strokeWidth: mark.strokeWidth }
+      : { fill: brush, fillOpacity: opacity };
+    return <Path key={index} d={mark.path} {...paintProps} />;
+  });
+  if (!clipPath) {
+    return <>{elements}</>;
+  }
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Path d={clipPath} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>{elements}</G>
+    </>
+  );
+}
