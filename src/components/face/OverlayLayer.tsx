@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
+import { computeOverlayShapes } from '../../domain/geometry/overlay/overlayShapes';
 import type { ProjectedMesh } from '../../domain/geometry/projectedMesh';
+import { GuideShapes } from './GuideShapes';
 
 interface OverlayLayerProps {
   mesh: ProjectedMesh;
@@ -8,6 +10,10 @@ interface OverlayLayerProps {
   opacity: number;
 }
 
-export function OverlayLayer(_props: OverlayLayerProps): ReactElement | null {
-  return null;
-}
+export const OverlayLayer = memo(
+  ({ mesh, overlayId, opacity }: OverlayLayerProps): ReactElement => {
+    const { vertices } = mesh;
+    const shapes = useMemo(() => computeOverlayShapes(vertices, overlayId), [vertices, overlayId]);
+    return <GuideShapes testID="overlay" mesh={mesh} shapes={shapes} opacity={opacity} />;
+  },
+);

@@ -1,0 +1,90 @@
+import type { Matrix4, Vector3 } from '../../mesh/meshFrame';
+import { formatPoint } from '../pathUnits';
+import { measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
+import { projectPosition } from '../projection';
+import { clampValue, type Point } from '../shapes';
+import type { OverlayLabel, OverlayShapes } from './overlayShapes';
+
+/** `x` and `y` are the centre; `width` is in points at a `labelScale` of 1. */
+interface PlacedLabel extends Point {
+  text: string;
+  width: number;
+}
+
+interface OverlayLayout {
+  /** One path for each stroke, in path units. */
+  paths: string[];
+  labels: PlacedLabel[];
+  /** Factors for stroke widths and for labels, so that they suit the size of the face. */
+  lineScale: number;
+  labelScale: number;
+}
+
+/** Sizes in points at a scale of 1, which suits a face of `NOMINAL_FACE_HEIGHT`. */
+export const LABEL_HEIGHT = 18;
+export const LABEL_FONT_SIZE = 11;
+const LABEL_PADDING = 6;
+const LABEL_GAP = 2;
+const CHARACTER_WIDTH = 5.8;
+const NOMINAL_FACE_HEIGHT = 300;
+
+const MIN_LINE_SCALE = 0.5;
+const MAX_LINE_SCALE = 1.3;
+const MIN_LABEL_SCALE = 0.8;
+/** Labels would hide a face that is smaller than this, in points. */
+const MIN_LABELLED_FACE_HEIGHT = 110;
+
+function formatPolylines(matrix: Matrix4, polylines: readonly Vector3[][]): string {
+  let path = '';
+  for (const polyline of polylines) {
+    path += 'M';
+    for (let index = 0; index < polyline.length; index++) {
+      const { x, y } = projectPosition(matrix, polyline[index]);
+      path += formatPoint(x, y);
+    }
+  }
+  return path;
+}
+
+/** Projects `labels`, and moves each one below any higher label that it would overlap. */
+function placeLabels(
+  matrix: Matrix4,
+  labels: readonly OverlayLabel[],
+  labelScale: number,
+): PlacedLabel[] {
+  const placedLabels = labels
+    .map(({ position, text }) => ({
+      ...projectPosition(matrix, position),
+      text,
+      width: Math.max(text.length * CHARACTER_WIDTH + LABEL_PADDING * 2, LABEL_HEIGHT),
+    }))
+    .sort((first, second) => first.y - second.y);
+  placedLabels.forEach((label, labelIndex) => {
+    for (let index = 0; index < labelIndex; index++) {
+      const { x, y, width } = placedLabels[index];
+      if (Math.abs(label.x - x) < ((label.width + width) / 2 + LABEL_GAP) * labelScale) {
+        label.y = Math.max(label.y, y + (LABEL_HEIGHT + LABEL_GAP) * labelScale);
+      }
+    }
+  });
+  return placedLabels;
+}
+
+/** Projects `shapes` into the view of `mesh`. */
+export function layOutOverlay(mesh: ProjectedMesh, shapes: OverlayShapes): OverlayLayout {
+  const faceHeight = measureFaceHeight(mesh);
+  // Steps of a tenth keep stroke widths constant from one live frame to the next.
+  const lineScale = clampValue(
+    Math.round((faceHeight / NOMINAL_FACE_HEIGHT) * 10) / 10,
+    MIN_LINE_SCALE,
+    MAX_LINE_SCALE,
+  );
+  const labelScale = Math.max(lineScale, MIN_LABEL_SCALE);
+  const labels = faceHeight >= MIN_LABELLED_FACE_HEIGHT ? shapes.labels : [];
+  return {
+    paths: shapes.strokes.map(({ polylines }) => formatPolylines(mesh.matrix, polylines)),
+    labels: placeLabels(mesh.matrix, labels, labelScale),
+    lineScale,
+    labelScale,
+  };
+}

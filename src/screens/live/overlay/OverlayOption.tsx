@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Touchable } from '../../../components/Touchable';
+import { colours, radii } from '../../../config/theme';
+import { useStoreDispatch } from '../../../store/hooks';
+import { updateDisplay } from '../../../store/slices/reviewSlice';
+import { OverlayPreview } from './OverlayPreview';
+
+interface OverlayOptionProps {
+  /** Null is the "None" option. */
+  overlayId: string | null;
+  name: string;
+  isSelected: boolean;
+  columnCount: number;
+}
+
+const PREVIEW_SIZE = 76;
+
+export const OverlayOption = memo(
+  ({ overlayId, name, isSelected, columnCount }: OverlayOptionProps): ReactElement => {
+    const dispatch = useStoreDispatch();
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => dispatch(updateDisplay({ scope: 'live', overlayId, isUndone: false }))}
+        style={[styles.option, { width: `${Math.floor(100 / columnCount)}%` }]}
+      >
+        <View aria-hidden style={[styles.preview, isSelected && styles.selectedPreview]}>
+          <OverlayPreview overlayId={overlayId} size={PREVIEW_SIZE} />
+        </View>
+        <AppText
+          variant="captionStrong"
+          colour={isSelected ? colours.text : colours.textSecondary}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      </Touchable>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  option: { alignItems: 'center', gap: 4 },
+  preview: {
+    borderWidth: 2,
+    borderRadius: radii.card,
+    borderColor: colours.transparent,
+    backgroundColor: colours.raised,
+  },
+  selectedPreview: { borderColor: colours.selected },
+  name: { paddingHorizontal: 4, textAlign: 'center' },
+});
