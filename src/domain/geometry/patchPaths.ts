@@ -1,59 +1,93 @@
 import type { Guidance } from '../guidance/guidanceSchema';
+import { memoiseByReference } from '../memoiseByReference';
 import { getPatchOutline, PATCH_BAND_FRACTIONS, type OutlineRing } from './patchOutline';
 import { formatCircle, formatUnits, UNIT_TOKENS, UNITS_PER_POINT } from './pathUnits';
-import { measureFaceHeight, type ProjectedMesh } from './projectedMesh';
+import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from './projectedMesh';
 
 /** Mint has no soft edge: only its outline is drawn. */
 const MINT_BAND_FRACTIONS = [PATCH_BAND_FRACTIONS[1]];
 /** Radius of an isolated vertex's disc, per unit of band fraction and of face height. */
 const DISC_RADIUS_RATIO = 0.016;
+/** Averaging would shrink a shorter ring away from its vertices. */
+const MIN_AVERAGED_EDGE_COUNT = 16;
 
-/** Returns `ring` without the edges that start at a hidden vertex. A mesh loop is kept whole. */
-function getVisibleRing(ring: OutlineRing, visibility: Uint8Array): OutlineRing {
-  const { innerIds, outerIds } = ring;
-  let visibleCount = 0;
-  for (let index = 0, count = innerIds.length; index < count; index++) {
-    visibleCount += visibility[innerIds[index]];
+/**
+ * Returns four vertex IDs for each control point of a ring: the inner ends of two edges, then their
+ * outer ends. Averaging consecutive edges hides the steps of the mesh and halves the work.
+ */
+const getControlVertexIds = memoiseByReference(({ innerIds, outerIds }: OutlineRing): number[] => {
+  const edgeCount = innerIds.length;
+  const stride = edgeCount >= MIN_AVERAGED_EDGE_COUNT && innerIds !== outerIds ? 2 : 1;
+  const vertexIds: number[] = [];
+  for (let first = 0; first < edgeCount; first += stride) {
+    const second = Math.min(first + stride, edgeCount) - 1;
+    vertexIds.push(innerIds[first], innerIds[second], outerIds[first], outerIds[second]);
   }
-  if (visibleCount === innerIds.length || innerIds === outerIds) {
-    return ring;
+  return vertexIds;
+});
+
+/** Moves each control point out of its bend, by as much as averaging and the spline cut it. */
+function offsetShrinkage(controls: readonly number[]): number[] {
+  const count = controls.length;
+  const result = controls.slice();
+  for (let index = 0, previous = count - 4; index < count; previous = index, index += 4) {
+    const next = (index + 4) % count;
+    result[index] += (2 * controls[index] - controls[previous] - controls[next]) >> 2;
+    result[index + 1] +=
+      (2 * controls[index + 1] - controls[previous + 1] - controls[next + 1]) >> 2;
   }
-  const isEdgeVisible = (_: number, index: number): boolean => visibility[innerIds[index]] === 1;
-  return { innerIds: innerIds.filter(isEdgeVisible), outerIds: outerIds.filter(isEdgeVisible) };
+  return result;
 }
 
 /**
- * Returns, in path units, the closed quadratic B-spline whose control points lie at `fraction`
- * along the ring's edges. Control points are rounded to even units, so each midpoint is exact and
- * the `T` command recovers every control point by reflection without drift.
+ * Returns `[x, y, spanX, spanY, …]` in pairs of path units: each control point at fraction 0, and
+ * its offset at fraction 1. Hidden points are left out, except on a mesh loop.
  */
-export function formatRing(
-  points: Float32Array,
-  { innerIds, outerIds }: OutlineRing,
-  fraction: number,
-): string {
-  const count = innerIds.length;
-  if (count < 3) {
+function projectRing({ points, visibility }: ProjectedMesh, ring: OutlineRing): number[] {
+  const vertexIds = getControlVertexIds(ring);
+  const isMeshLoop = ring.innerIds === ring.outerIds;
+  const weight = UNITS_PER_POINT / 4;
+  const controls: number[] = [];
+  for (let index = 0, count = vertexIds.length; index < count; index += 4) {
+    if (isMeshLoop || visibility[vertexIds[index]] === 1) {
+      const a = vertexIds[index] * 2;
+      const b = vertexIds[index + 1] * 2;
+      const c = vertexIds[index + 2] * 2;
+      const d = vertexIds[index + 3] * 2;
+      const x = ((points[a] + points[b]) * weight) | 0;
+      const y = ((points[a + 1] + points[b + 1]) * weight) | 0;
+      const outerX = ((points[c] + points[d]) * weight) | 0;
+      const outerY = ((points[c + 1] + points[d + 1]) * weight) | 0;
+      controls.push(x, y, outerX - x, outerY - y);
+    }
+  }
+  return vertexIds.length < ring.innerIds.length * 4 ? offsetShrinkage(controls) : controls;
+}
+
+/**
+ * Returns the closed quadratic B-spline of `controls` at `fraction`, in path units. Control points
+ * are even, so each midpoint is exact and the `T` command recovers them without drift.
+ */
+function formatSpline(controls: readonly number[], fraction: number): string {
+  const count = controls.length;
+  if (count < 12) {
     return '';
   }
   const unitTokens = UNIT_TOKENS;
-  const outerWeight = (fraction * UNITS_PER_POINT) / 2;
-  const innerWeight = UNITS_PER_POINT / 2 - outerWeight;
+  const fixedFraction = Math.round(fraction * 256);
   let path = 'M';
   let previousX = 0;
   let previousY = 0;
-  for (let step = 0; step < count + 2; step++) {
-    const innerOffset = innerIds[step % count] * 2;
-    const outerOffset = outerIds[step % count] * 2;
-    const halfX = (points[innerOffset] * innerWeight + points[outerOffset] * outerWeight) | 0;
-    const halfY =
-      (points[innerOffset + 1] * innerWeight + points[outerOffset + 1] * outerWeight) | 0;
+  for (let step = 0; step < count + 8; step += 4) {
+    const index = step % count;
+    const halfX = controls[index] + ((controls[index + 2] * fixedFraction + 128) >> 8);
+    const halfY = controls[index + 1] + ((controls[index + 3] * fixedFraction + 128) >> 8);
     if (step > 0) {
       const x = previousX + halfX;
       const y = previousY + halfY;
       path += (unitTokens[x] ?? formatUnits(x)) + (unitTokens[y] ?? formatUnits(y));
-      if (step < 3) {
-        path += step === 1 ? `Q${formatUnits(halfX * 2)}${formatUnits(halfY * 2)}` : 'T';
+      if (step <= 8) {
+        path += step === 4 ? `Q${formatUnits(halfX * 2)}${formatUnits(halfY * 2)}` : 'T';
       }
     }
     previousX = halfX;
@@ -64,24 +98,27 @@ export function formatRing(
 
 /** Returns one path for each band of `items`, innermost first. The items share one colour. */
 export function buildPatchBands(mesh: ProjectedMesh, items: readonly Guidance[]): string[] {
-  const { points, visibility } = mesh;
-  const outlines = items.map(getPatchOutline);
-  const rings = outlines.flatMap(outline =>
-    outline.rings.map(ring => getVisibleRing(ring, visibility)),
-  );
-  const discVertexIds = outlines.flatMap(outline =>
-    outline.isolatedVertexIds.filter(vertexId => visibility[vertexId] === 1),
-  );
   const fractions = items[0].colour === 'mint' ? MINT_BAND_FRACTIONS : PATCH_BAND_FRACTIONS;
-  return fractions.map(fraction => {
-    let path = '';
+  const bands = fractions.map(() => '');
+  for (const item of items) {
+    const { rings, isolatedVertexIds } = getPatchOutline(item);
     for (const ring of rings) {
-      path += formatRing(points, ring, fraction);
+      const controls = projectRing(mesh, ring);
+      // Every band follows a mesh loop exactly.
+      const loopPath = ring.innerIds === ring.outerIds ? formatSpline(controls, 0) : null;
+      for (let bandIndex = 0; bandIndex < bands.length; bandIndex++) {
+        bands[bandIndex] += loopPath ?? formatSpline(controls, fractions[bandIndex]);
+      }
     }
-    for (const vertexId of discVertexIds) {
-      const radius = (0.35 + fraction) * DISC_RADIUS_RATIO * measureFaceHeight(mesh);
-      path += formatCircle(points[vertexId * 2], points[vertexId * 2 + 1], radius);
+    for (const vertexId of isolatedVertexIds) {
+      if (mesh.visibility[vertexId] === 1) {
+        const { x, y } = getVertexPoint(mesh, vertexId);
+        const unitRadius = DISC_RADIUS_RATIO * measureFaceHeight(mesh);
+        fractions.forEach((fraction, bandIndex) => {
+          bands[bandIndex] += formatCircle(x, y, (0.35 + fraction) * unitRadius);
+        });
+      }
     }
-    return path;
-  });
+  }
+  return bands;
 }

@@ -1,6 +1,6 @@
 import { mat4 } from 'gl-matrix';
 import { getVertex, type Matrix4, type TrackedFrame } from '../mesh/meshFrame';
-import { LANDMARKS, LOOPS, QUADS, VERTEX_COUNT } from '../mesh/topology';
+import { ADJACENT_QUADS, LANDMARKS, LOOPS, VERTEX_COUNT } from '../mesh/topology';
 import {
   computeScreenMatrix,
   projectPosition,
@@ -24,23 +24,27 @@ export interface ProjectedMesh extends Size {
 /** The head turns too little in this many frames for stale visibility to show. */
 const VISIBILITY_REFRESH_INTERVAL = 4;
 
-const QUAD_VERTEX_IDS = QUADS.flat();
-
 function computeVisibility(points: Float32Array, matrix: Matrix4): Uint8Array {
   // Every reflection between face space and the view flips both the winding and the determinant.
   const isFrontAreaNegative = mat4.determinant(matrix) > 0;
   const visibility = new Uint8Array(VERTEX_COUNT);
-  const vertexIds = QUAD_VERTEX_IDS;
-  for (let offset = 0, count = vertexIds.length; offset < count;) {
-    const a = vertexIds[offset++];
-    const b = vertexIds[offset++];
-    const c = vertexIds[offset++];
-    const d = vertexIds[offset++];
-    const isAreaNegative =
-      (points[c * 2] - points[a * 2]) * (points[d * 2 + 1] - points[b * 2 + 1]) <
-      (points[c * 2 + 1] - points[a * 2 + 1]) * (points[d * 2] - points[b * 2]);
-    if (isAreaNegative === isFrontAreaNegative) {
-      visibility[a] = visibility[b] = visibility[c] = visibility[d] = 1;
+  const adjacentQuads = ADJACENT_QUADS;
+  // One front-facing quad settles four vertices, so most quads are never tested.
+  for (let vertexId = 0; vertexId >= 0; vertexId = visibility.indexOf(0, vertexId + 1)) {
+    const quads = adjacentQuads[vertexId];
+    for (let quadIndex = quads.length - 1; quadIndex >= 0; quadIndex--) {
+      const quad = quads[quadIndex];
+      const a = quad[0] * 2;
+      const b = quad[1] * 2;
+      const c = quad[2] * 2;
+      const d = quad[3] * 2;
+      const isAreaNegative =
+        (points[c] - points[a]) * (points[d + 1] - points[b + 1]) <
+        (points[c + 1] - points[a + 1]) * (points[d] - points[b]);
+      if (isAreaNegative === isFrontAreaNegative) {
+        visibility[a >> 1] = visibility[b >> 1] = visibility[c >> 1] = visibility[d >> 1] = 1;
+        break;
+      }
     }
   }
   return visibility;

@@ -37,3 +37,12 @@ function buildNeighbourTable(): number[][] {
 
 /** For each vertex, the vertices that share a quad edge with it. */
 export const NEIGHBOUR_VERTEX_IDS: readonly (readonly number[])[] = buildNeighbourTable();
+
+function buildQuadTable(): (readonly number[])[][] {
+  const quadTable = Array.from({ length: VERTEX_COUNT }, (): (readonly number[])[] => []);
+  QUADS.forEach(quad => quad.forEach(vertexId => quadTable[vertexId].push(quad)));
+  return quadTable;
+}
+
+/** For each vertex, the quads that it is a corner of. */
+export const ADJACENT_QUADS: readonly (typeof QUADS)[] = buildQuadTable();
