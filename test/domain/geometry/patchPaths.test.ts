@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { buildPatchBands } from '../../../src/domain/geometry/patchPaths';
+import { groupPatches } from '../../../src/domain/geometry/planGroups';
+import { getVertexPoint, projectMesh } from '../../../src/domain/geometry/projectedMesh';
+import { isPointInPolygon } from '../../../src/domain/geometry/shapes';
+import { getArrows } from '../../../src/domain/guidance/arrows';
+import { computeGuidance } from '../../../src/domain/guidance/computeGuidance';
+import { LANDMARKS, VERTEX_COUNT } from '../../../src/domain/mesh/topology';
+import {
+  createManualItem,
+  createReplayVertices,
+  mapVertices,
+  REPLAY_FACE_IDS,
+} from '../../support/meshFixtures';
+import {
+  createCameraFrame,
+  createProjectedMesh,
+  parseSubpaths,
+  PHONE_VIEW,
+} from '../../support/projectionFixtures';
+
+/** Samples a `M … Q … T …` spline at the ends and the middle of each curve. */
+function flattenSpline([start, firstControl, ...ends]) {
+  const polygon = [start];
+  let control = firstControl;
+  for (const end of ends) {
+    const previous = polygon.at(-1);
+    polygon.push(
+      { x: (previous.x + 2 * control.x + end.x) / 4, y: (previous.y + 2 * control.y + end.y) / 4 },
+      end,
+    );
+    control = { x: 2 * end.x - control.x, y: 2 * end.y - control.y };
+  }
+  return polygon;
+}
+
+function isInsidePatch(mesh, item, point) {
+  const polygons = parseSubpaths(buildPatchBands(mesh, [item]).at(-1)).map(flattenSpline);
+  return polygons.filter(polygon => isPointInPolygon(point, polygon)).length % 2 === 1;
+}
+
+test.each(REPLAY_FACE_IDS)('every arrow tip of %s lies inside the drawn patch', faceId => {
+  const mesh = createProjectedMesh({ faceId });
+  const outsideIds = computeGuidance(mesh.vertices)
+    .filter(item =>
+      getArrows(item).some(([, tipId]) => !isInsidePatch(mesh, item, getVertexPoint(mesh, tipId))),
+    )
+    .map(item => item.id);
+  expect(outsideIds).toEqual([]);
+});
+
+test('the lip patch leaves an open mouth clear', () => {
+  const { frame, projection } = createCameraFrame();
+  const partingY =
+    (frame.vertices[LANDMARKS.stomionUpper * 3 + 1] +
+      frame.vertices[LANDMARKS.stomionLower * 3 + 1]) /
+    2;
+  const vertices = mapVertices(frame.vertices, ([x, y, z]) => [x, y < partingY ? y - 0.01 : y, z]);
+  const mesh = projectMesh({ frame: { ...frame, vertices }, projection }, PHONE_VIEW);
+  const lips = computeGuidance(frame.vertices).find(item => item.region === 'lips');
+  const { x, y } = getVertexPoint(mesh, LANDMARKS.stomionLower);
+
+  expect(isInsidePatch(mesh, lips, { x, y: y - 8 })).toBe(false);
+  expect(isInsidePatch(mesh, lips, { x, y: y + 8 })).toBe(true);
+});
+
+test('an isolated vertex is drawn as a disc in every band', () => {
+  const bands = buildPatchBands(createProjectedMesh(), [createManualItem('single', 'lift', [601])]);
+  expect(bands).toEqual(Array(3).fill(expect.stringMatching(/^M \d+ \d+a[^M]+Z$/)));
+});
+
+test('any vertex set gives closed paths of finite numbers', () => {
+  const mesh = createProjectedMesh({ yawDegrees: 20 });
+  const vertexIdSets = fc.subarray([...Array(VERTEX_COUNT).keys()], { minLength: 1 });
+  fc.assert(
+    fc.property(vertexIdSets, vertexIds => {
+      for (const band of buildPatchBands(mesh, [createManualItem('random', 'lift', vertexIds)])) {
+        expect(band).toMatch(/^(M[-\d QTa]+Z)*$/);
+      }
+    }),
+    { seed: 11, numRuns: 60 },
+  );
+});
+
+test('groupPatches draws mint first, then automatic, manual and selected items', () => {
+  const guidance = computeGuidance(createReplayVertices(), [createManualItem('painted')]);
+  const groups = groupPatches(guidance, [guidance[0].id]);
+
+  expect(groups[0].colour).toBe('mint');
+  expect(groups.at(-2)).toMatchObject({ emphasis: 'dimmed', items: [{ id: 'painted' }] });
+  expect(groups.at(-1)).toMatchObject({ emphasis: 'selected', items: [guidance[0]] });
+  expect(groups.flatMap(group => group.items)).toHaveLength(guidance.length);
+});
