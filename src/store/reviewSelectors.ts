@@ -76,6 +76,23 @@ export const selectReviewContent = createSelector(
   },
 );
 
+export type LayerState = Pick<
+  DisplayState,
+  'showPatches' | 'showArrows' | 'showIds' | 'showAxis' | 'overlayId'
+>;
+
+/** Returns the layers that Live View draws, so all are off after "Undo all". */
+export const selectLiveLayers = createSelector(
+  [(state: StoreState) => selectReviewContent(state, 'live')],
+  ({ overlayId, showIds, viewState: { showPatches, showArrows, showAxis } }): LayerState => ({
+    showPatches,
+    showArrows,
+    showIds,
+    showAxis,
+    overlayId,
+  }),
+);
+
 /** Returns what a paired viewer shows: the open saved plan, otherwise Live View's face. */
 export function selectStreamContent(state: StoreState): ReviewContent {
   return selectReviewContent(state, state.review.savedPlan ? 'saved' : 'live');

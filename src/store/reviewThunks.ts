@@ -1,7 +1,12 @@
 import type { Guidance } from '../domain/guidance/guidanceSchema';
 import { buildPlanSteps } from '../domain/plan/planSteps';
 import type { StoreThunk } from './createStore';
-import { selectDisplay, selectGuidance } from './reviewSelectors';
+import {
+  selectDisplay,
+  selectGuidance,
+  selectLiveLayers,
+  type LayerState,
+} from './reviewSelectors';
 import { openSheet } from './slices/liveSlice';
 import { updateDisplay, type ReviewScope } from './slices/reviewSlice';
 
@@ -30,5 +35,19 @@ export function selectItemOnFace(scope: ReviewScope, item: Guidance | null): Sto
     } else if (item) {
       dispatch(showStep(scope, item));
     }
+  };
+}
+
+/** Changes some of Live View's layers. After "Undo all" the others stay hidden. */
+export function setLiveLayers(changes: Partial<LayerState>): StoreThunk {
+  return (dispatch, getState) => {
+    dispatch(
+      updateDisplay({
+        scope: 'live',
+        ...selectLiveLayers(getState()),
+        ...changes,
+        isUndone: false,
+      }),
+    );
   };
 }

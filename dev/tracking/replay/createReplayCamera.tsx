@@ -54,6 +54,7 @@ export function createReplayCamera(): BrowserCamera {
     },
     async freezePicture() {
       isFrozen = true;
+      isMoving.setValue(false);
       return shownSample;
     },
     resumePicture() {

@@ -28,6 +28,8 @@ const HEAD_HALF_WIDTH = 3.6;
 /** A badge backs away from a short arrow until this much lies between its centre and the tip. */
 const MIN_BADGE_TO_TIP = 22;
 const BADGE_GAP = 1.5;
+/** Several `arrowTo` vertices lie on their patch's outline, so the drawn tip stops short of them. */
+const AUTOMATIC_ARROW_REACH = 0.82;
 
 const getCachedArrows = memoiseByReference(getArrows);
 
@@ -68,7 +70,12 @@ export function layOutArrows(
     const arrows = getCachedArrows(item).filter(arrow => mesh.visibility[arrow[1]] === 1);
     arrows.forEach((arrow, arrowIndex) => {
       const tail = getVertexPoint(mesh, arrow[0]);
-      const tip = getVertexPoint(mesh, arrow[1]);
+      const target = getVertexPoint(mesh, arrow[1]);
+      const reach = item.source === 'auto' ? AUTOMATIC_ARROW_REACH : 1;
+      const tip = {
+        x: tail.x + (target.x - tail.x) * reach,
+        y: tail.y + (target.y - tail.y) * reach,
+      };
       const length = Math.hypot(tip.x - tail.x, tip.y - tail.y) || 1;
       const unitX = (tip.x - tail.x) / length;
       const unitY = (tip.y - tail.y) / length;

@@ -14,7 +14,7 @@ export interface Explanation {
 
 type RatioMeasurement = Extract<Measurement, { kind: 'ratio' }>;
 
-function formatPercent(deviationPercent: number): string {
+export function formatPercent(deviationPercent: number): string {
   return `${Math.abs(deviationPercent).toFixed(1)}%`;
 }
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { selectReviewContent } from '../../store/reviewSelectors';
+import { selectLiveLayers } from '../../store/reviewSelectors';
+import { setLiveLayers } from '../../store/reviewThunks';
 import { openSheet } from '../../store/slices/liveSlice';
-import { updateDisplay } from '../../store/slices/reviewSlice';
 
 const LAYER_TOGGLES = [
   { field: 'showPatches', label: 'Patches' },
@@ -13,14 +13,10 @@ const LAYER_TOGGLES = [
   { field: 'showAxis', label: 'Axis' },
 ] as const;
 
-/** Live View's toggles. They show what is drawn, so all are off after "Undo all". */
+/** Live View's toggles. */
 export function LayerChips(): ReactElement {
   const dispatch = useStoreDispatch();
-  const { overlayId, showIds, viewState } = useStoreSelector(state =>
-    selectReviewContent(state, 'live'),
-  );
-  const { showPatches, showArrows, showAxis } = viewState;
-  const layers = { showPatches, showArrows, showIds, showAxis, overlayId };
+  const layers = useStoreSelector(selectLiveLayers);
   return (
     <View style={styles.row}>
       {LAYER_TOGGLES.map(({ field, label }) => (
@@ -29,11 +25,7 @@ export function LayerChips(): ReactElement {
           label={label}
           background="floating"
           isSelected={layers[field]}
-          onPress={() =>
-            dispatch(
-              updateDisplay({ scope: 'live', ...layers, [field]: !layers[field], isUndone: false }),
-            )
-          }
+          onPress={() => dispatch(setLiveLayers({ [field]: !layers[field] }))}
           style={styles.chip}
         />
       ))}
@@ -41,7 +33,7 @@ export function LayerChips(): ReactElement {
         role="button"
         label="Overlay"
         background="floating"
-        isSelected={overlayId !== null}
+        isSelected={layers.overlayId !== null}
         onPress={() => dispatch(openSheet('overlay'))}
         style={styles.chip}
       />

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
+import { layOutArrows } from '../../../src/domain/geometry/arrowLayout';
 import { buildPatchBands } from '../../../src/domain/geometry/patchPaths';
 import { groupPatches } from '../../../src/domain/geometry/planGroups';
 import { getVertexPoint, projectMesh } from '../../../src/domain/geometry/projectedMesh';
 import { isPointInPolygon } from '../../../src/domain/geometry/shapes';
-import { getArrows } from '../../../src/domain/guidance/arrows';
 import { computeGuidance } from '../../../src/domain/guidance/computeGuidance';
 import { LANDMARKS, VERTEX_COUNT } from '../../../src/domain/mesh/topology';
 import {
@@ -41,10 +41,10 @@ function isInsidePatch(mesh, item, point) {
 
 test.each(REPLAY_FACE_IDS)('every arrow tip of %s lies inside the drawn patch', faceId => {
   const mesh = createProjectedMesh({ faceId });
+  const getTips = item =>
+    parseSubpaths(layOutArrows(mesh, [item], [item.id]).path).map(points => points[1]);
   const outsideIds = computeGuidance(mesh.vertices)
-    .filter(item =>
-      getArrows(item).some(([, tipId]) => !isInsidePatch(mesh, item, getVertexPoint(mesh, tipId))),
-    )
+    .filter(item => getTips(item).some(tip => !isInsidePatch(mesh, item, tip)))
     .map(item => item.id);
   expect(outsideIds).toEqual([]);
 });
