@@ -1,5 +1,7 @@
 import type { StorageServices } from '../../src/services/storage/storageServices';
+import { browserFileSharer } from './browserFileSharer';
+import { createBrowserDatabase } from './createBrowserDatabase';
 
 export function createBrowserStorageServices(): StorageServices {
-  return {};
+  return { database: createBrowserDatabase(), fileSharer: browserFileSharer };
 }

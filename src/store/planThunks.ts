@@ -1,12 +1,130 @@
-import type { Guidance } from '../domain/guidance/guidanceSchema';
-import type { MeshSnapshot } from '../domain/mesh/meshSnapshot';
+import { nanoid } from 'nanoid';
+import { formatDefaultName, normaliseNotes } from '../domain/plan/planFields';
+import type { Plan } from '../domain/plan/planSchema';
+import { sharePlan } from '../services/export/sharePlan';
 import type { StoreThunk } from './createStore';
+import { retryUnsavedNotes } from './notesThunks';
+import {
+  addPlanPage,
+  removePlan,
+  selectUnsavedNotes,
+  setLibraryFault,
+  setPlanName,
+} from './slices/plansSlice';
+import { showToast } from './slices/shellSlice';
+import {
+  describeStorageError,
+  getDatabaseFault,
+  SAVE_FAILURE_MESSAGE,
+  showStorageError,
+} from './storageErrors';
 
 /** Stores a new plan, shows the outcome in a toast, and resolves with whether it was stored. */
-export function createPlan(_content: {
-  meshSnapshot: MeshSnapshot;
-  guidance: Guidance[];
-  overlayId: string | null;
-}): StoreThunk<Promise<boolean>> {
-  return async () => false;
+export function createPlan(
+  content: Pick<Plan, 'meshSnapshot' | 'guidance' | 'overlayId'>,
+): StoreThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { repository }) => {
+    const createdAt = new Date().toISOString();
+    try {
+      await repository.insertPlan({
+        ...content,
+        id: nanoid(),
+        name: formatDefaultName(createdAt),
+        createdAt,
+        updatedAt: createdAt,
+        notes: '',
+        status: 'saved',
+      });
+    } catch (error) {
+      dispatch(showStorageError(error, SAVE_FAILURE_MESSAGE));
+      return false;
+    }
+    dispatch(showToast({ kind: 'success', message: 'Saved to Plans' }));
+    return true;
+  };
+}
+
+/** Reads the library's first page, or the next one if there is any. Never rejects. */
+export function loadPlanPage(): StoreThunk<Promise<void>> {
+  return async (dispatch, getState, { repository }) => {
+    const { status, summaries, totalCount } = getState().plans.library;
+    const offset = summaries.length;
+    if (status === 'ready' && offset >= totalCount) {
+      return;
+    }
+    try {
+      dispatch(addPlanPage({ ...(await repository.listPlans(offset)), offset }));
+    } catch (error) {
+      dispatch(setLibraryFault(getDatabaseFault(error)));
+    }
+  };
+}
+
+/** Resolves with null when the plan cannot be read. Never rejects. */
+export function readPlan(planId: string): StoreThunk<Promise<Plan | null>> {
+  return (_dispatch, _getState, { repository }) => repository.readPlan(planId).catch(() => null);
+}
+
+/** Stores a normalised `name`. Resolves with null, or with the message of the failure. */
+export function renamePlan(planId: string, name: string): StoreThunk<Promise<string | null>> {
+  return async (dispatch, _getState, { repository }) => {
+    try {
+      await repository.updateName(planId, name);
+    } catch (error) {
+      return describeStorageError(error, SAVE_FAILURE_MESSAGE);
+    }
+    dispatch(setPlanName({ planId, name }));
+    return null;
+  };
+}
+
+/** Removes the cached exports, which may be copies of deleted plans, and shows `message`. */
+export function finishDeletion(message: string): StoreThunk<Promise<void>> {
+  return async (dispatch, _getState, { fileSharer }) => {
+    try {
+      await fileSharer.clearCachedFiles();
+      dispatch(showToast({ kind: 'success', message }));
+    } catch {
+      dispatch(
+        showToast({ kind: 'error', message: `${message}, but an exported copy may remain` }),
+      );
+    }
+  };
+}
+
+/** Shows the outcome in a toast, and resolves with whether the plan was deleted. */
+export function deletePlan(planId: string): StoreThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { repository }) => {
+    try {
+      await repository.deletePlan(planId);
+    } catch (error) {
+      dispatch(showStorageError(error, 'Could not delete the plan – try again'));
+      return false;
+    }
+    dispatch(removePlan(planId));
+    await Promise.all([dispatch(finishDeletion('Plan deleted')), dispatch(retryUnsavedNotes())]);
+    return true;
+  };
+}
+
+/** Shares the plan as a TXT file, with its notes as last typed. Never rejects. */
+export function exportPlan(planId: string): StoreThunk<Promise<void>> {
+  return async (dispatch, getState, { fileSharer }) => {
+    const unsavedNotes = selectUnsavedNotes(getState(), planId);
+    const plan = await dispatch(readPlan(planId));
+    if (!plan) {
+      dispatch(
+        showToast({ kind: 'error', message: 'Could not export – this plan cannot be read' }),
+      );
+      return;
+    }
+    const notes = unsavedNotes ? normaliseNotes(unsavedNotes.text) : plan.notes;
+    try {
+      await sharePlan(fileSharer, { ...plan, notes });
+    } catch {
+      dispatch(
+        showToast({ kind: 'error', message: 'Could not export – free some space and try again' }),
+      );
+    }
+  };
 }

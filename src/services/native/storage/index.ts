@@ -1,5 +1,7 @@
 import type { StorageServices } from '../../storage/storageServices';
+import { createNativeDatabase } from './createNativeDatabase';
+import { createNativeFileSharer } from './createNativeFileSharer';
 
 export function createNativeStorageServices(): StorageServices {
-  return {};
+  return { database: createNativeDatabase(), fileSharer: createNativeFileSharer() };
 }

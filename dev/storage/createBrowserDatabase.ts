@@ -1,0 +1,94 @@
+import initSqlJs, { type Database as Connection } from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { Database, SqlStatement } from '../../src/services/storage/storageServices';
+import { devOptions } from '../devOptions';
+import { readJournal, writeJournal } from './journalStore';
+import { readSnapshot, writeSnapshot } from './snapshotStore';
+import { runStatement, runTransaction, simulateFullDisk } from './sqlJsStatements';
+
+/** At 30 kB a plan, a full journal stays far below the 5 MB quota of localStorage. */
+const MAX_JOURNAL_LENGTH = 50;
+
+/** The in-memory database after `revision` transactions. */
+interface OpenDatabase {
+  connection: Connection;
+  revision: number;
+}
+
+async function restoreDatabase(): Promise<OpenDatabase> {
+  const [sqlJs, snapshot] = await Promise.all([
+    initSqlJs({ locateFile: () => wasmUrl }),
+    readSnapshot(),
+  ]);
+  const connection = new sqlJs.Database(snapshot?.bytes);
+  enableSecureDelete(connection);
+  const { revision, transactions } = readJournal(snapshot?.revision);
+  transactions.forEach(statements => runTransaction(connection, statements));
+  return { connection, revision };
+}
+
+/** The app sets this pragma once, but restoring and exporting each open a new connection. */
+function enableSecureDelete(connection: Connection): void {
+  connection.run('PRAGMA secure_delete = ON');
+}
+
+async function writeCheckpoint({ connection, revision }: OpenDatabase): Promise<void> {
+  const bytes = connection.export();
+  enableSecureDelete(connection);
+  await writeSnapshot({ revision, bytes });
+  writeJournal(readJournal(revision));
+}
+
+async function commitStatements(database: OpenDatabase, statements: SqlStatement[]): Promise<void> {
+  if (devOptions.getValue().storage === 'full') {
+    statements.forEach(({ sql }) => simulateFullDisk(database.connection, sql));
+  }
+  const transactions = [...readJournal().transactions, statements];
+  runTransaction(database.connection, statements, () =>
+    writeJournal({ revision: database.revision + 1, transactions }),
+  );
+  database.revision++;
+  // Deleted rows must also leave the journal and the previous snapshot.
+  const isDeletion = statements.some(({ sql }) => sql.startsWith('DELETE'));
+  if (isDeletion || transactions.length >= MAX_JOURNAL_LENGTH) {
+    // The journal already holds the transaction, so a failed checkpoint does not undo it.
+    await writeCheckpoint(database).catch(error => console.error('Checkpoint failed', error));
+  }
+}
+
+/**
+ * sql.js, kept across reloads. A transaction is appended to a journal in localStorage, which is
+ * synchronous and so cannot be cut short by a reload; checkpoints move the file to IndexedDB.
+ */
+export function createBrowserDatabase(): Database {
+  let openDatabase: OpenDatabase | undefined;
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask<Result>(
+    runTask: (database: OpenDatabase) => Promise<Result>,
+  ): Promise<Result> {
+    const result = queue.then(async () => {
+      // The journal is ahead when another tab has written.
+      if (!openDatabase || readJournal().revision > openDatabase.revision) {
+        const restoredDatabase = await restoreDatabase();
+        openDatabase?.connection.close();
+        openDatabase = restoredDatabase;
+      }
+      return runTask(openDatabase);
+    });
+    queue = Promise.allSettled([result]);
+    return result;
+  }
+
+  return {
+    executeSql: (sql, parameters) =>
+      enqueueTask(async database => {
+        if (/^(SELECT|PRAGMA)\b/.test(sql)) {
+          return runStatement(database.connection, { sql, parameters });
+        }
+        await commitStatements(database, [{ sql, parameters }]);
+        return [];
+      }),
+    executeBatch: statements => enqueueTask(database => commitStatements(database, statements)),
+  };
+}
