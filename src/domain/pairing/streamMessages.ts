@@ -59,12 +59,20 @@ const messageSchema = v.pipe(
   v.union([frameSchema, v.strictObject({ t: finiteNumberSchema })]),
 );
 
-const getVerticesBase64 = memoiseByReference(encodeVertices);
-const getGuidanceJson = memoiseByReference((guidance: Guidance[]) => JSON.stringify(guidance));
+/** Returns JSON with every non-ASCII character escaped, so that sending needs no UTF-8 encoder. */
+function stringifyAscii(value: object): string {
+  return JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+}
 
-/** Returns the JSON text of `frame`. An unchanged mesh or plan is serialised only once. */
+const getVerticesBase64 = memoiseByReference(encodeVertices);
+const getGuidanceJson = memoiseByReference(stringifyAscii);
+
+/** Returns `frame` as ASCII JSON. An unchanged mesh or plan is serialised only once. */
 export function encodeStreamFrame({ vertices, guidance, ...fields }: StreamFrame): string {
-  const head = JSON.stringify(fields).slice(0, -1);
+  const head = stringifyAscii(fields).slice(0, -1);
   const verticesBase64 = getVerticesBase64(vertices);
   return `${head},"vertices":"${verticesBase64}","guidance":${getGuidanceJson(guidance)}}`;
 }
