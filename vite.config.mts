@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createTcpRelayPlugin } from './dev/pairing/tcpRelayPlugin';
+import { createTcpRelayPlugin } from './dev/pairing/tcpRelayPlugin.mts';
 
 // `.web.*` comes first so that libraries resolve to their own web builds.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];

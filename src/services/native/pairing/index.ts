@@ -1,5 +1,7 @@
 import type { PairingServices } from '../../pairing/pairingServices';
+import { createNativeNetworkMonitor } from './nativeNetworkMonitor';
+import { nativeTcpServer } from './nativeTcpServer';
 
 export function createNativePairingServices(): PairingServices {
-  return {};
+  return { tcpServer: nativeTcpServer, networkMonitor: createNativeNetworkMonitor() };
 }
