@@ -1,7 +1,7 @@
-/** Line colours of the guide overlays. They are paler than the legend's, which mark effects. */
+/** Line colours of the guide overlays; with a dark halo each shows on light and very deep skin. */
 export const overlayColours = {
   white: '#FFFFFF',
-  gold: '#FFE3A1',
-  blue: '#7CC4FF',
-  lilac: '#E0D2FF',
+  gold: '#FFCF5C',
+  blue: '#55B4FF',
+  lilac: '#C9B0FF',
 } as const;

@@ -3,6 +3,7 @@ import { formatPoint } from '../pathUnits';
 import { measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
 import { projectPosition } from '../projection';
 import { clampValue, type Point } from '../shapes';
+import { createPolylineClipper } from './occlusion';
 import type { OverlayLabel, OverlayShapes } from './overlayShapes';
 
 /** `x` and `y` are the centre; `width` is in points at a `labelScale` of 1. */
@@ -81,8 +82,11 @@ export function layOutOverlay(mesh: ProjectedMesh, shapes: OverlayShapes): Overl
   );
   const labelScale = Math.max(lineScale, MIN_LABEL_SCALE);
   const labels = faceHeight >= MIN_LABELLED_FACE_HEIGHT ? shapes.labels : [];
+  const clipPolyline = shapes.occluder && createPolylineClipper(mesh.matrix, shapes.occluder);
   return {
-    paths: shapes.strokes.map(({ polylines }) => formatPolylines(mesh.matrix, polylines)),
+    paths: shapes.strokes.map(({ polylines }) =>
+      formatPolylines(mesh.matrix, clipPolyline ? polylines.flatMap(clipPolyline) : polylines),
+    ),
     labels: placeLabels(mesh.matrix, labels, labelScale),
     lineScale,
     labelScale,

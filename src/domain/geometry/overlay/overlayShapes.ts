@@ -3,6 +3,7 @@ import { overlayColours } from '../../../config/overlayColours';
 import { computeMidPlane } from '../../measurement/symmetry';
 import { getVertex, type Vector3 } from '../../mesh/meshFrame';
 import { LANDMARKS, MIDLINE_VERTEX_IDS, MIRROR_VERTEX_IDS } from '../../mesh/topology';
+import { computeHeadOccluder, type Ellipsoid } from './occlusion';
 import { findOverlay, type Overlay, type OverlayLine } from './overlays';
 import { buildDot, smoothPolyline } from './polylines';
 
@@ -25,6 +26,15 @@ export interface OverlayLabel {
 export interface OverlayShapes {
   strokes: OverlayStroke[];
   labels: OverlayLabel[];
+  /** Hides the strokes behind it. Absent where lines show through the head. */
+  occluder?: Ellipsoid;
+}
+
+/** A point on the midline is the same array in `left` and `right`. */
+interface ResolvedPoints {
+  left: Vector3[];
+  right: Vector3[];
+  faceWidth: number;
 }
 
 /** In face widths. */
@@ -32,17 +42,15 @@ const DOT_RADIUS = 0.004;
 /** How far the axis continues past each end of the midline, as a fraction of its length. */
 const AXIS_OVERHANG = 0.08;
 
-/** Returns the positions of `points` in both halves. A midline point is one shared array. */
-function resolvePoints(
-  vertices: Float32Array,
-  points: Overlay['points'],
-  signedWidth: number,
-): { left: Vector3[]; right: Vector3[] } {
-  const width = Math.abs(signedWidth);
+/** Returns the positions of `points` in both halves of the face. */
+function resolvePoints(vertices: Float32Array, points: Overlay['points']): ResolvedPoints {
+  // Signed, so that a positive offsetX points outwards whichever way the tracker's x axis runs.
+  const signedWidth = vertices[LANDMARKS.zygionLeft * 3] - vertices[LANDMARKS.zygionRight * 3];
+  const faceWidth = Math.abs(signedWidth);
   const resolvePoint = (point: number[], vertexId: number, scaleX: number): Vector3 => [
     vertices[vertexId * 3] + point[1] * scaleX,
-    vertices[vertexId * 3 + 1] + point[2] * width,
-    vertices[vertexId * 3 + 2] + point[3] * width,
+    vertices[vertexId * 3 + 1] + point[2] * faceWidth,
+    vertices[vertexId * 3 + 2] + point[3] * faceWidth,
   ];
   const left = points.map(point => resolvePoint(point, point[0], signedWidth));
   const right = points.map((point, index) => {
@@ -50,17 +58,21 @@ function resolvePoints(
     const isOnMidline = mirrorId === point[0] && point[1] === 0;
     return isOnMidline ? left[index] : resolvePoint(point, mirrorId, -signedWidth);
   });
-  return { left, right };
+  return { left, right, faceWidth };
 }
 
-function buildLine(line: OverlayLine, left: Vector3[], right: Vector3[]): Vector3[][] {
-  const { pointIndices, alignX, alignY } = line;
+function buildLine(line: OverlayLine, { left, right, faceWidth }: ResolvedPoints): Vector3[][] {
+  const { pointIndices, alignX, alignY, curvature } = line;
   const buildHalf = (half: Vector3[]): Vector3[] =>
-    pointIndices.map(index => [
-      half[alignX ?? index][0],
-      alignY === undefined ? half[index][1] : (left[alignY][1] + right[alignY][1]) / 2,
-      half[index][2],
-    ]);
+    pointIndices.map((index): Vector3 => {
+      const position = half[index];
+      if (alignY !== undefined) {
+        const baseY = (left[alignY][1] + right[alignY][1]) / 2;
+        const deltaX = position[0] - half[alignY][0];
+        return [position[0], baseY + (curvature * deltaX * deltaX) / faceWidth, position[2]];
+      }
+      return alignX === undefined ? position : [half[alignX][0], position[1], position[2]];
+    });
   const isOnMidline = (index: number): boolean => left[index] === right[index];
   const polylines = [buildHalf(left)];
   if (line.isJoined) {
@@ -81,18 +93,17 @@ function computeMeanPosition(positions: readonly Vector3[]): Vector3 {
 /** Fits a bundled overlay to `vertices`. An unknown `overlayId` gives empty lists. */
 export function computeOverlayShapes(vertices: Float32Array, overlayId: string): OverlayShapes {
   const overlay = findOverlay(overlayId);
-  if (!overlay) {
+  const points = resolvePoints(vertices, overlay?.points ?? []);
+  const { left, right, faceWidth } = points;
+  if (!overlay || faceWidth === 0) {
     return { strokes: [], labels: [] };
   }
-  // Signed, so that a positive offsetX points outwards whichever way the tracker's x axis runs.
-  const faceWidth = vertices[LANDMARKS.zygionLeft * 3] - vertices[LANDMARKS.zygionRight * 3];
-  const { left, right } = resolvePoints(vertices, overlay.points, faceWidth);
   const getBothHalves = (index: number): Vector3[] =>
     left[index] === right[index] ? [left[index]] : [left[index], right[index]];
   return {
     strokes: overlay.strokes.map(({ lines, dotIndices, colour, width, isDashed, opacity }) => ({
       polylines: lines
-        .flatMap(line => buildLine(line, left, right))
+        .flatMap(line => buildLine(line, points))
         .concat(
           dotIndices.flatMap(getBothHalves).map(centre => buildDot(centre, DOT_RADIUS * faceWidth)),
         ),
@@ -107,6 +118,7 @@ export function computeOverlayShapes(vertices: Float32Array, overlayId: string):
       ),
       text,
     })),
+    occluder: overlay.showsThroughHead ? undefined : computeHeadOccluder(vertices),
   };
 }
 

@@ -16,6 +16,8 @@ const lineSchema = v.strictObject({
   /** Index of the point whose x, or y, the whole line takes. */
   alignX: v.optional(v.number()),
   alignY: v.optional(v.number()),
+  /** Bends a line with `alignY` into the parabola y = curvature · x², in face widths. */
+  curvature: v.optional(v.number(), 0),
 });
 
 const strokeSchema = v.strictObject({
@@ -32,6 +34,7 @@ const overlaySchema = v.strictObject({
   name: v.string(),
   kind: v.picklist(['mask', 'guide', 'dodeca', 'curve']),
   description: v.string(),
+  showsThroughHead: v.optional(v.boolean()),
   /** `[regionAnchorVertexId, offsetX, offsetY, offsetZ?]` in face widths, for the `Left` half. */
   points: v.array(v.strictTuple([v.number(), v.number(), v.number(), v.optional(v.number(), 0)])),
   strokes: v.array(strokeSchema),
