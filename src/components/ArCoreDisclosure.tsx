@@ -4,7 +4,14 @@ import { colours } from '../config/theme';
 import { AppText } from './AppText';
 
 const ARCORE_URL = 'https://play.google.com/store/apps/details?id=com.google.ar.core';
-const GOOGLE_PRIVACY_URL = 'https://policies.google.com/privacy';
+
+function renderLink(label: string, url: string): ReactElement {
+  return (
+    <Text role="link" style={styles.link} onPress={() => Linking.openURL(url)}>
+      {label}
+    </Text>
+  );
+}
 
 /** The notice that Google requires of an app that uses ARCore. Renders only on Android. */
 export function ArCoreDisclosure(): ReactElement | null {
@@ -13,15 +20,11 @@ export function ArCoreDisclosure(): ReactElement | null {
   }
   return (
     <AppText colour={colours.textSecondary}>
-      This application runs on{' '}
-      <Text role="link" style={styles.link} onPress={() => Linking.openURL(ARCORE_URL)}>
-        Google Play Services for AR
-      </Text>{' '}
-      (ARCore), which is provided by Google and governed by the{' '}
-      <Text role="link" style={styles.link} onPress={() => Linking.openURL(GOOGLE_PRIVACY_URL)}>
-        Google Privacy Policy
-      </Text>
-      . ARCore sends device and usage diagnostics to Google.
+      This application runs on {renderLink('Google Play Services for AR', ARCORE_URL)} (ARCore),
+      which is provided by Google and governed by the{' '}
+      {renderLink('Google Privacy Policy', 'https://policies.google.com/privacy')}. Its use is
+      subject to the {renderLink('Google Terms of Service', 'https://policies.google.com/terms')}.
+      ARCore sends Google device and usage diagnostics, with an account or device identifier.
     </AppText>
   );
 }
