@@ -29,7 +29,7 @@ const HEAD_HALF_WIDTH = 3.6;
 const MIN_BADGE_TO_TIP = 22;
 const BADGE_GAP = 1.5;
 /** Several `arrowTo` vertices lie on their patch's outline, so the drawn tip stops short of them. */
-const AUTOMATIC_ARROW_REACH = 0.82;
+const AUTOMATIC_ARROW_REACH = 0.88;
 
 const getCachedArrows = memoiseByReference(getArrows);
 

@@ -17,7 +17,7 @@ const MIN_AVERAGED_EDGE_COUNT = 16;
  */
 const getControlVertexIds = memoiseByReference(({ innerIds, outerIds }: OutlineRing): number[] => {
   const edgeCount = innerIds.length;
-  const stride = edgeCount >= MIN_AVERAGED_EDGE_COUNT && innerIds !== outerIds ? 2 : 1;
+  const stride = edgeCount >= MIN_AVERAGED_EDGE_COUNT ? 2 : 1;
   const vertexIds: number[] = [];
   for (let first = 0; first < edgeCount; first += stride) {
     const second = Math.min(first + stride, edgeCount) - 1;
@@ -41,15 +41,14 @@ function offsetShrinkage(controls: readonly number[]): number[] {
 
 /**
  * Returns `[x, y, spanX, spanY, …]` in pairs of path units: each control point at fraction 0, and
- * its offset at fraction 1. Hidden points are left out, except on a mesh loop.
+ * its offset at fraction 1. Hidden points are left out.
  */
 function projectRing({ points, visibility }: ProjectedMesh, ring: OutlineRing): number[] {
   const vertexIds = getControlVertexIds(ring);
-  const isMeshLoop = ring.innerIds === ring.outerIds;
   const weight = UNITS_PER_POINT / 4;
   const controls: number[] = [];
   for (let index = 0, count = vertexIds.length; index < count; index += 4) {
-    if (isMeshLoop || visibility[vertexIds[index]] === 1) {
+    if (visibility[vertexIds[index]] || visibility[vertexIds[index + 1]]) {
       const a = vertexIds[index] * 2;
       const b = vertexIds[index + 1] * 2;
       const c = vertexIds[index + 2] * 2;
@@ -96,6 +95,18 @@ function formatSpline(controls: readonly number[], fraction: number): string {
   return `${path}Z`;
 }
 
+/** Returns a closed smooth curve along a loop of vertices, in path units. */
+export function formatLoop(mesh: ProjectedMesh, vertexIds: readonly number[]): string {
+  const { points } = mesh;
+  const weight = UNITS_PER_POINT / 2;
+  const controls: number[] = [];
+  for (let index = 0, count = vertexIds.length; index < count; index++) {
+    const offset = vertexIds[index] * 2;
+    controls.push((points[offset] * weight) | 0, (points[offset + 1] * weight) | 0, 0, 0);
+  }
+  return formatSpline(controls, 0);
+}
+
 /** Returns one path for each band of `items`, innermost first. The items share one colour. */
 export function buildPatchBands(mesh: ProjectedMesh, items: readonly Guidance[]): string[] {
   const fractions = items[0].colour === 'mint' ? MINT_BAND_FRACTIONS : PATCH_BAND_FRACTIONS;
@@ -103,9 +114,9 @@ export function buildPatchBands(mesh: ProjectedMesh, items: readonly Guidance[])
   for (const item of items) {
     const { rings, isolatedVertexIds } = getPatchOutline(item);
     for (const ring of rings) {
-      const controls = projectRing(mesh, ring);
       // Every band follows a mesh loop exactly.
-      const loopPath = ring.innerIds === ring.outerIds ? formatSpline(controls, 0) : null;
+      const loopPath = ring.innerIds === ring.outerIds ? formatLoop(mesh, ring.innerIds) : null;
+      const controls = loopPath ? [] : projectRing(mesh, ring);
       for (let bandIndex = 0; bandIndex < bands.length; bandIndex++) {
         bands[bandIndex] += loopPath ?? formatSpline(controls, fractions[bandIndex]);
       }
