@@ -1,9 +1,10 @@
+import { clampValue } from '../geometry/shapes';
+import { formatPercent } from '../guidance/explanation';
 import type { RatioDef } from '../guidance/guidanceSchema';
 import { getRegionName } from '../guidance/phrases';
 import { measureRatio, RATIO_TARGETS } from '../measurement/ratios';
 import { measureSymmetry } from '../measurement/symmetry';
 import { COORDINATE_COUNT } from '../mesh/meshFrame';
-import { clampValue } from '../geometry/shapes';
 
 export interface RatioReading {
   valueText: string;
@@ -24,10 +25,6 @@ const NO_VALUE = '–';
 
 /** Every length of this mesh is zero, so each of its readings is a dash. */
 const EMPTY_VERTICES = new Float32Array(COORDINATE_COUNT);
-
-function formatPercent(percent: number): string {
-  return `${Math.abs(percent).toFixed(1)}%`;
-}
 
 /** Returns one Concordance row. `vertices` is null without a face. */
 export function readRatio(vertices: Float32Array | null, ratioDef: RatioDef): RatioReading {

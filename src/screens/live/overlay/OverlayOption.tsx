@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { colours, radii } from '../../../config/theme';
 import { useStoreDispatch } from '../../../store/hooks';
-import { updateDisplay } from '../../../store/slices/reviewSlice';
+import { setLiveLayers } from '../../../store/reviewThunks';
 import { OverlayPreview } from './OverlayPreview';
 
 interface OverlayOptionProps {
@@ -24,7 +24,7 @@ export const OverlayOption = memo(
       <Touchable
         role="radio"
         aria-checked={isSelected}
-        onPress={() => dispatch(updateDisplay({ scope: 'live', overlayId, isUndone: false }))}
+        onPress={() => dispatch(setLiveLayers({ overlayId }))}
         style={[styles.option, { width: `${Math.floor(100 / columnCount)}%` }]}
       >
         <View aria-hidden style={[styles.preview, isSelected && styles.selectedPreview]}>

@@ -4,8 +4,7 @@ import { OverlayLayer } from '../../../components/face/OverlayLayer';
 import { FaceIllustration } from '../../../components/stage/FaceIllustration';
 import { colours } from '../../../config/theme';
 import type { Framing } from '../../../domain/geometry/frontalFrame';
-import { formatRing } from '../../../domain/geometry/patchPaths';
-import { PATH_UNIT_TRANSFORM } from '../../../domain/geometry/pathUnits';
+import { formatPoint, PATH_UNIT_TRANSFORM } from '../../../domain/geometry/pathUnits';
 import type { ProjectedMesh } from '../../../domain/geometry/projectedMesh';
 import { LOOPS } from '../../../domain/mesh/topology';
 
@@ -18,8 +17,8 @@ interface OverlayPreviewProps {
 const PREVIEW_FRAMING: Framing = { width: 1.32, height: 1.32, offsetY: 0.02 };
 const FEATURE_LOOPS = [LOOPS.eyeLeft, LOOPS.eyeRight, LOOPS.vermilion];
 
-function formatLoop(mesh: ProjectedMesh, vertexIds: number[]): string {
-  return formatRing(mesh.points, { innerIds: vertexIds, outerIds: vertexIds }, 0);
+function formatLoop({ points }: ProjectedMesh, vertexIds: number[]): string {
+  return `M${vertexIds.map(id => formatPoint(points[id * 2], points[id * 2 + 1])).join('')}Z`;
 }
 
 /** An overlay on a flat silhouette, which keeps thin lines legible at thumbnail size. */

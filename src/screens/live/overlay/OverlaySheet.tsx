@@ -9,6 +9,7 @@ import { SheetScrollView } from '../../../components/sheet/SheetScrollView';
 import { colours, sizes } from '../../../config/theme';
 import { findOverlay, OVERLAYS } from '../../../domain/geometry/overlay/overlays';
 import { clampValue } from '../../../domain/geometry/shapes';
+import { MIN_OPACITY } from '../../../domain/settings/settings';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 import { selectReviewContent } from '../../../store/reviewSelectors';
 import { setOverlayOpacity } from '../../../store/slices/reviewSlice';
@@ -69,7 +70,7 @@ export function OverlaySheet({ onClose }: OverlaySheetProps): ReactElement {
             accessibilityLabel={`${overlay.name} opacity`}
             value={opacityPercent}
             valueText={`${opacityPercent}%`}
-            minimum={10}
+            minimum={MIN_OPACITY * 100}
             maximum={100}
             step={5}
             onChange={percent =>
