@@ -1,67 +1,13 @@
 import type { Guidance } from '../guidance/guidanceSchema';
-import { memoiseByReference } from '../memoiseByReference';
-import { getPatchOutline, PATCH_BAND_FRACTIONS, type OutlineRing } from './patchOutline';
+import { getPatchOutline, PATCH_BAND_FRACTIONS } from './patchOutline';
 import { formatCircle, formatUnits, UNIT_TOKENS, UNITS_PER_POINT } from './pathUnits';
 import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from './projectedMesh';
+import { projectRing } from './ringControlPoints';
 
 /** Mint has no soft edge: only its outline is drawn. */
 const MINT_BAND_FRACTIONS = [PATCH_BAND_FRACTIONS[1]];
 /** Radius of an isolated vertex's disc, per unit of band fraction and of face height. */
 const DISC_RADIUS_RATIO = 0.016;
-/** Averaging would shrink a shorter ring away from its vertices. */
-const MIN_AVERAGED_EDGE_COUNT = 16;
-
-/**
- * Returns four vertex IDs for each control point of a ring: the inner ends of two edges, then their
- * outer ends. Averaging consecutive edges hides the steps of the mesh and halves the work.
- */
-const getControlVertexIds = memoiseByReference(({ innerIds, outerIds }: OutlineRing): number[] => {
-  const edgeCount = innerIds.length;
-  const stride = edgeCount >= MIN_AVERAGED_EDGE_COUNT ? 2 : 1;
-  const vertexIds: number[] = [];
-  for (let first = 0; first < edgeCount; first += stride) {
-    const second = Math.min(first + stride, edgeCount) - 1;
-    vertexIds.push(innerIds[first], innerIds[second], outerIds[first], outerIds[second]);
-  }
-  return vertexIds;
-});
-
-/** Moves each control point out of its bend, by as much as averaging and the spline cut it. */
-function offsetShrinkage(controls: readonly number[]): number[] {
-  const count = controls.length;
-  const result = controls.slice();
-  for (let index = 0, previous = count - 4; index < count; previous = index, index += 4) {
-    const next = (index + 4) % count;
-    result[index] += (2 * controls[index] - controls[previous] - controls[next]) >> 2;
-    result[index + 1] +=
-      (2 * controls[index + 1] - controls[previous + 1] - controls[next + 1]) >> 2;
-  }
-  return result;
-}
-
-/**
- * Returns `[x, y, spanX, spanY, …]` in pairs of path units: each control point at fraction 0, and
- * its offset at fraction 1. Hidden points are left out.
- */
-function projectRing({ points, visibility }: ProjectedMesh, ring: OutlineRing): number[] {
-  const vertexIds = getControlVertexIds(ring);
-  const weight = UNITS_PER_POINT / 4;
-  const controls: number[] = [];
-  for (let index = 0, count = vertexIds.length; index < count; index += 4) {
-    if (visibility[vertexIds[index]] || visibility[vertexIds[index + 1]]) {
-      const a = vertexIds[index] * 2;
-      const b = vertexIds[index + 1] * 2;
-      const c = vertexIds[index + 2] * 2;
-      const d = vertexIds[index + 3] * 2;
-      const x = ((points[a] + points[b]) * weight) | 0;
-      const y = ((points[a + 1] + points[b + 1]) * weight) | 0;
-      const outerX = ((points[c] + points[d]) * weight) | 0;
-      const outerY = ((points[c + 1] + points[d + 1]) * weight) | 0;
-      controls.push(x, y, outerX - x, outerY - y);
-    }
-  }
-  return vertexIds.length < ring.innerIds.length * 4 ? offsetShrinkage(controls) : controls;
-}
 
 /**
  * Returns the closed quadratic B-spline of `controls` at `fraction`, in path units. Control points

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { layOutArrows } from '../../../src/domain/geometry/arrowLayout';
+import { createFrontalFrame } from '../../../src/domain/geometry/frontalFrame';
 import { buildPatchBands } from '../../../src/domain/geometry/patchPaths';
 import { groupPatches } from '../../../src/domain/geometry/planGroups';
 import { getVertexPoint, projectMesh } from '../../../src/domain/geometry/projectedMesh';
 import { isPointInPolygon } from '../../../src/domain/geometry/shapes';
 import { computeGuidance } from '../../../src/domain/guidance/computeGuidance';
+import { REFERENCE_VERTICES } from '../../../src/domain/mesh/referenceFace';
 import { LANDMARKS, VERTEX_COUNT } from '../../../src/domain/mesh/topology';
 import {
   createManualItem,
@@ -90,4 +92,19 @@ test('groupPatches draws mint first, then automatic, manual and selected items',
   expect(groups.at(-2)).toMatchObject({ emphasis: 'dimmed', items: [{ id: 'painted' }] });
   expect(groups.at(-1)).toMatchObject({ emphasis: 'selected', items: [guidance[0]] });
   expect(groups.flatMap(group => group.items)).toHaveLength(guidance.length);
+});
+
+test('the patches of a symmetric face are symmetric', () => {
+  const mesh = projectMesh(createFrontalFrame(REFERENCE_VERTICES), PHONE_VIEW);
+  for (const item of computeGuidance(REFERENCE_VERTICES)) {
+    // The first two points of a spline are its repeated end and a control point.
+    const points = parseSubpaths(buildPatchBands(mesh, [item]).at(-1)).flatMap(spline =>
+      spline.slice(2),
+    );
+    const unmatchedPoints = points.filter(
+      ({ x, y }) =>
+        !points.some(other => Math.hypot(other.x + x - PHONE_VIEW.width, other.y - y) < 1.5),
+    );
+    expect({ [item.id]: unmatchedPoints }).toEqual({ [item.id]: [] });
+  }
 });
