@@ -10,7 +10,14 @@ import { createObservable } from '../../domain/observable';
 import type { FaceTracker, TrackerFault, TrackerStatus } from './faceTracker';
 import type { MeshSample, MeshSource } from './meshSource';
 
+interface HistoryEntry {
+  timeMs: number;
+  vertices: Float32Array;
+}
+
 const LOST_TIMEOUT_MS = 1000;
+/** Opening a camera can outlast `LOST_TIMEOUT_MS`, which therefore runs from the first sample. */
+const FIRST_SAMPLE_TIMEOUT_MS = 10_000;
 const MEDIAN_WINDOW_MS = 500;
 
 /** Returns the first face of `sample` with 1220 vertices, or null when it is absent or invalid. */
@@ -43,28 +50,38 @@ function extractFirstFace({ faces, projection }: MeshSample): TrackedFrame | nul
 export function createFaceTracker(source: MeshSource): FaceTracker {
   const status = createObservable<TrackerStatus>('starting');
   const latestFrame = createObservable<TrackedFrame | null>(null);
-  let history: { timeMs: number; vertices: Float32Array }[] = [];
-  let lastFaceTimeMs = 0;
+  let history: HistoryEntry[] = [];
+  let lostDeadlineMs = 0;
   let fault: TrackerFault | null = null;
+  let frozenFace: { trackedFrame: TrackedFrame; isLowLight: boolean } | null = null;
   let animationFrameId: number | null = null;
+
+  const getRecentHistory = (): HistoryEntry[] =>
+    history.filter(entry => Date.now() - entry.timeMs <= MEDIAN_WINDOW_MS);
 
   function pollSource(): void {
     animationFrameId = requestAnimationFrame(pollSource);
-    if (fault) {
+    if (fault || frozenFace) {
       return;
     }
     const timeMs = Date.now();
     const sample = source.takeSample();
     const trackedFrame = sample && extractFirstFace(sample);
     if (trackedFrame) {
-      lastFaceTimeMs = timeMs;
-      history = history.filter(entry => timeMs - entry.timeMs <= MEDIAN_WINDOW_MS);
+      history = getRecentHistory();
       history.push({ timeMs, vertices: trackedFrame.frame.vertices });
-      status.setValue(sample.isLowLight ? 'lowLight' : 'tracking');
-      latestFrame.setValue(trackedFrame);
-    } else if (timeMs - lastFaceTimeMs >= LOST_TIMEOUT_MS) {
+      publishFace(trackedFrame, sample.isLowLight);
+    } else if (timeMs >= lostDeadlineMs) {
       resetFace('lost');
+    } else if (sample) {
+      lostDeadlineMs = Math.min(lostDeadlineMs, timeMs + LOST_TIMEOUT_MS);
     }
+  }
+
+  function publishFace(trackedFrame: TrackedFrame, isLowLight: boolean): void {
+    lostDeadlineMs = Date.now() + LOST_TIMEOUT_MS;
+    status.setValue(isLowLight ? 'lowLight' : 'tracking');
+    latestFrame.setValue(trackedFrame);
   }
 
   function resetFace(nextStatus: TrackerStatus): void {
@@ -76,7 +93,7 @@ export function createFaceTracker(source: MeshSource): FaceTracker {
   function setFault(nextFault: TrackerFault | null): void {
     if (animationFrameId !== null && nextFault !== fault) {
       fault = nextFault;
-      lastFaceTimeMs = Date.now();
+      lostDeadlineMs = Date.now() + FIRST_SAMPLE_TIMEOUT_MS;
       resetFace(nextFault ?? 'starting');
     }
   }
@@ -85,7 +102,7 @@ export function createFaceTracker(source: MeshSource): FaceTracker {
     start() {
       if (animationFrameId === null) {
         animationFrameId = requestAnimationFrame(pollSource);
-        lastFaceTimeMs = Date.now();
+        lostDeadlineMs = Date.now() + FIRST_SAMPLE_TIMEOUT_MS;
         setFault(null);
         source.start(setFault);
       }
@@ -108,11 +125,22 @@ export function createFaceTracker(source: MeshSource): FaceTracker {
           `freezePreview requires a tracked face, but status is ${status.getValue()}`,
         );
       }
-      const recentVertices = history.map(entry => entry.vertices);
+      const isLowLight = status.getValue() === 'lowLight';
+      const recentVertices = getRecentHistory().map(entry => entry.vertices);
       const sample = await source.freezePicture();
       const { frame, projection } = (sample && extractFirstFace(sample)) ?? newestFrame;
-      return { frame: { ...frame, vertices: computeMedianVertices(recentVertices) }, projection };
+      const vertices =
+        recentVertices.length > 0 ? computeMedianVertices(recentVertices) : frame.vertices;
+      frozenFace = { trackedFrame: { frame: { ...frame, vertices }, projection }, isLowLight };
+      return frozenFace.trackedFrame;
     },
-    resumePreview: () => source.resumePicture(),
+    resumePreview() {
+      source.resumePicture();
+      // The frozen picture stays on screen until the next sample, so its face is still in view.
+      if (frozenFace && animationFrameId !== null && !fault) {
+        publishFace(frozenFace.trackedFrame, frozenFace.isLowLight);
+      }
+      frozenFace = null;
+    },
   };
 }
