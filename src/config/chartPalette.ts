@@ -100,6 +100,7 @@ export function createChartPalette(skinTone: SkinTone): ChartPalette {
     // prettier-ignore
     gradients: {
       face: { direction: 'outward', stops: [[0.55, skin], [1, edge]] },
+      brows: { direction: 'right', stops: [[0.24, hair[1], 0.78], [0.4, hair[1], 0.06], [0.6, hair[1], 0.06], [0.76, hair[1], 0.78]] },
       iris: { direction: 'outward', stops: [[0.4, iris[0]], [0.78, iris[1]], [0.96, iris[2]]] },
       upperLip: { direction: 'down', stops: [[0.1, lips[1]], [0.9, lips[2]]] },
       lowerLip: { direction: 'down', stops: [[0, lips[2]], [0.35, lips[0]], [1, lips[1]]] },

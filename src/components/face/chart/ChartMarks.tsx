@@ -1,7 +1,8 @@
-import { useId, type ReactElement } from 'react';
-import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { Circle, Path } from 'react-native-svg';
 import type { ChartPalette } from '../../../config/chartPalette';
 import type { ChartGroup } from '../../../domain/geometry/faceChart/chartTypes';
+import { ClippedGroup } from '../ClippedGroup';
 
 interface ChartMarksProps extends ChartGroup {
   /** The `idPrefix` of the chart's `ChartGradients`. */
@@ -10,7 +11,6 @@ interface ChartMarksProps extends ChartGroup {
 }
 
 export function ChartMarks({ clipPath, marks, idPrefix, palette }: ChartMarksProps): ReactElement {
-  const clipId = useId();
   const flatColours: Partial<Record<string, string>> = palette.colours;
   const elements = marks.map((mark, index) => {
     const { paint, opacity } = mark;
@@ -32,17 +32,5 @@ export function ChartMarks({ clipPath, marks, idPrefix, palette }: ChartMarksPro
       : { fill: brush, fillOpacity: opacity };
     return <Path key={index} d={mark.path} {...paintProps} />;
   });
-  if (!clipPath) {
-    return <>{elements}</>;
-  }
-  return (
-    <>
-      <Defs>
-        <ClipPath id={clipId}>
-          <Path d={clipPath} />
-        </ClipPath>
-      </Defs>
-      <G clipPath={`url(#${clipId})`}>{elements}</G>
-    </>
-  );
+  return clipPath ? <ClippedGroup path={clipPath}>{elements}</ClippedGroup> : <>{elements}</>;
 }

@@ -20,7 +20,7 @@ const HAIR_COUNT = 30;
 /** Hairs stand upright at the inner end and lie flatter towards the tail. */
 function buildHairs(lowerEdge: Curve, upperEdge: Curve): Curve[] {
   return Array.from({ length: HAIR_COUNT }, (_, index) => {
-    const root = ((index + computeJitter(index, 1) * 0.6) / HAIR_COUNT) * 0.84 - 0.015;
+    const root = ((index + computeJitter(index, 1) * 0.6) / HAIR_COUNT) * 0.82 + 0.01;
     const lean = Math.min(0.015 + root * 0.6, 0.17);
     const height = 0.85 + computeJitter(index, 2) * 0.25;
     const positions = [0, 0.42, 0.76, 1].map((rise, step) =>
@@ -46,15 +46,8 @@ export function buildBrows(space: ChartSpace): ChartGroup {
       ...upperEdge.slice(0, 2),
     ];
   });
-  const cores = lowerEdges.map((lowerEdge, side) =>
-    taperSegment(interpolateCurves(lowerEdge, upperEdges[side], 0.45), 3.8 * space.scale),
-  );
   const hairs = lowerEdges.flatMap((lowerEdge, side) => buildHairs(lowerEdge, upperEdges[side]));
   return {
-    marks: [
-      fillOutlines(arches, 'hair', 0.36),
-      fillOutlines(cores, 'hair', 0.45),
-      fillOutlines(hairs, 'hairDark', 0.6),
-    ],
+    marks: [fillOutlines(arches, 'brows'), fillOutlines(hairs, 'hairDark', 0.5)],
   };
 }

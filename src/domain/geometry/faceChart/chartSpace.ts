@@ -49,7 +49,10 @@ const LIT_SIDE_SHADOW_RATIO = 0.72;
 /** Taubin smoothing: each negative step undoes the shrinkage of the step before it. */
 const SMOOTHING_STEPS = [0.5, 0.5, -1, 0.5, 0.5, -1.2];
 
-const FEATURE_VERTEX_IDS = Object.values(LANDMARKS).filter(id => !LOOPS.outer.includes(id));
+/** Trackers disagree about the slope of a brow, so brows follow the eyes and stay relaxed. */
+const FEATURE_VERTEX_IDS = Object.entries(LANDMARKS)
+  .filter(([name, id]) => !name.startsWith('brow') && !LOOPS.outer.includes(id))
+  .map(([, id]) => id);
 
 function smoothLoop(loop: Position[], weight: number): Position[] {
   return loop.map(([x, y], index) => {

@@ -14,7 +14,7 @@ export type FlatPaint =
   SpotPaint | 'skin' | 'hair' | 'lash' | 'glint' | 'mouth' | 'enamel' | 'tearDuct' | 'clothFold';
 
 export type GradientPaint =
-  'face' | 'iris' | 'upperLip' | 'lowerLip' | 'garment' | 'headband' | 'cap';
+  'face' | 'brows' | 'iris' | 'upperLip' | 'lowerLip' | 'garment' | 'headband' | 'cap';
 
 /** An SVG `matrix(a, b, c, d, e, f)`. */
 export type AffineMatrix = [number, number, number, number, number, number];

@@ -19,14 +19,14 @@ const UPPER_LID_IDS = [LANDMARKS.endocanthionLeft, 1078, 1074, LANDMARKS.exocant
 const LOWER_LID_IDS = [LANDMARKS.endocanthionLeft, 1061, 1064, LANDMARKS.exocanthionLeft];
 
 /** Offsets of a lid's control points. The mesh's hole is narrower than the visible eye. */
-const UPPER_OPENING = [0, 0, 0, -0.6, 0.6, -1.6, 0, 0];
+const UPPER_OPENING = [0, 0, 0, -0.7, 0.8, -2, 0, 0];
 const LOWER_OPENING = [0, 0, 0, 0.5, 0, 0.6, 0, 0];
-const LASH_LINE = [-0.2, 0, -0.4, -1, 0.6, -1.9, 2.4, -0.9];
+const LASH_LINE = [-0.2, 0, -0.4, -0.9, 0.2, -1.9, 2, -0.3];
 const CREASE = [-0.2, -1.6, -1, -3.6, 2, -4.4, 2.6, -2.4];
 
-const UPPER_LASH = [0, 0.2, 0.9, -0.5, 1.7, -1.2, 2.2, -2.7];
-const UPPER_LASH_PARAMETERS = [0.42, 0.5, 0.58, 0.65, 0.72, 0.78, 0.84, 0.9, 0.95];
-const IRIS_RADIUS = 5.7;
+const UPPER_LASH = [-0.8, 0, 1, -0.3, 2.6, -0.9, 3.6, -2.8];
+const UPPER_LASH_PARAMETERS = [0.52, 0.59, 0.65, 0.7, 0.75, 0.8, 0.84, 0.88, 0.92, 0.96];
+const IRIS_RADIUS = 6;
 
 interface Eye {
   upperLid: Curve;
@@ -64,7 +64,7 @@ function buildLashes({ upperLid, orientOffsets }: Eye): Curve[] {
       rootX + x * (parameter * 2.2 - 0.6),
       rootY - 0.4 + y * (0.55 + parameter * 0.4),
     ]);
-    return taperSegment(lash, 0.4);
+    return taperSegment(lash, 0.3);
   });
 }
 
@@ -81,15 +81,15 @@ export function buildEyes(space: ChartSpace): ChartGroup[] {
   const whites = fillEyes('enamel', 1, eye => encloseCurves(eye.upperLid, eye.lowerLid));
   const lidShadows = eyes.map(({ x, upperLid }): ChartSpot => ({
     paint: 'crease',
-    opacity: 0.75,
-    transform: [radius * 4, 0, 0, radius * 1.15, x, evaluateSegment(upperLid, 0.5)[1]],
+    opacity: 0.6,
+    transform: [radius * 4.4, 0, 0, radius * 1.5, x, evaluateSegment(upperLid, 0.5)[1]],
   }));
   return [
     {
       clipPath: whites.path,
       marks: [
         whites,
-        fillEyes('tearDuct', 0.8, ({ upperLid: [x, y] }) => createCircle(x, y, radius * 0.42)),
+        fillEyes('tearDuct', 0.6, ({ upperLid: [x, y] }) => createCircle(x, y, radius * 0.36)),
         ...lidShadows,
         ...eyes.map(({ x, y }) => fillOutlines([createCircle(x, y, radius)], 'iris')),
         fillEyes('lash', 1, ({ x, y }) => createCircle(x, y, radius * 0.38)),

@@ -19,7 +19,7 @@ export interface FaceChart {
 const SHINES: { vertexIds: number[]; definitions: SpotDefinition[] }[] = [
   {
     vertexIds: [1041, 19],
-    definitions: [['shine', 0.42, 0, -61, 29, 17]],
+    definitions: [['shine', 0.38, 0, -61, 30, 17]],
   },
   {
     vertexIds: [8, 9],
@@ -32,17 +32,15 @@ const SHINES: { vertexIds: number[]; definitions: SpotDefinition[] }[] = [
 
 function buildFaceChart(vertices: Float32Array, headwear: Headwear): FaceChart {
   const space = createChartSpace(vertices);
-  const { back, front } = headwear === 'hair' ? buildHair(space) : buildHeadband(space);
   return {
     groups: [
-      ...back,
+      ...(headwear === 'hair' ? buildHair(space) : buildHeadband(space)),
       ...buildBody(space),
       buildEars(space),
       ...buildSkin(space),
       ...buildEyes(space),
       buildBrows(space),
       buildMouth(space),
-      ...front,
     ],
     shines: SHINES.map(({ vertexIds, definitions }) => ({
       vertexIds,

@@ -16,15 +16,15 @@ import {
 
 /** The +x half of each edge of the lips, from the midline up to the corner. */
 const UPPER_BORDER_IDS = [21, 541, 543, 545, 557, 553];
-const UPPER_PARTING_IDS = [24, 691, 690, 688, 687, 685];
-const LOWER_PARTING_IDS = [25, 700, 709, 710, 683, 834];
+const UPPER_PARTING_IDS = [24, 691, 690, 689, 688, 687];
+const LOWER_PARTING_IDS = [25, 700, 709, 725, 710, 682];
 const LOWER_BORDER_IDS = [28, 697, 706, 722, 571, 837];
 
 /** Lips that are parted by less than this, in millimetres, show only shadow. */
 const MIN_TEETH_GAP = 2.5;
 const TOOTH_HEIGHT = 7.5;
 const TOOTH_EDGE_OFFSETS = [-19, -14, -7.8, 0, 7.8, 14, 19];
-const PARTING_WIDTH = 0.7;
+const PARTING_WIDTH = 0.45;
 
 function getEdgePositions({ getPosition }: ChartSpace, halfIds: number[]): Position[] {
   const vertexIds = [...halfIds, LANDMARKS.cheilionLeft];

@@ -3,8 +3,9 @@ import type { ChartGroup } from './chartTypes';
 import { fillOutlines, formatOutlines, taperSegment } from './curves';
 
 const FORM_SPOTS: SpotDefinition[] = [
-  ['shadow', 0.5, 73, -36, 22, 46, -6], // Temple
-  ['shadow', 0.55, 66, 30, 25, 52, 18], // Side of the cheek
+  ['crease', 0.42, 36, -85, 56, 11, 22], // Hairline
+  ['shadow', 0.68, 73, -38, 24, 48, -10], // Temple
+  ['shadow', 0.66, 67, 30, 27, 54, 18], // Side of the cheek
   ['shadow', 0.5, 38, 77, 38, 13, -33], // Underside of the jaw
   ['light', 0.6, 0, -60, 50, 28], // Forehead
   ['flush', 0.2, 42, 9, 30, 26], // Cheek
@@ -14,7 +15,7 @@ const FORM_SPOTS: SpotDefinition[] = [
   ['shadow', 0.6, 14, -27, 9, 16, 12], // Inner corner of the socket
   ['shadow', 0.28, 29, -17.5, 16, 4.5, 6], // Lower lid
   ['shadow', 0.62, 0, 50, 20, 8], // Under the lower lip
-  ['shadow', 0.5, 26.2, 38.2, 6.5, 3.6, -42], // Corner of the mouth
+  ['shadow', 0.42, 25.6, 38.4, 7, 4.4, -42], // Corner of the mouth
   ['light', 0.4, 0, 28, 17, 6], // Above the upper lip
   ['shadow', 0.26, 0, 27, 4.4, 8], // Philtrum
 ];
@@ -32,6 +33,7 @@ const NOSE_SPOTS: SpotDefinition[] = [
 
 const NOSTRIL = [5, 14.7, 6.4, 12, 10.6, 11, 12, 12.9, 12.6, 14.8, 8.2, 14.2, 5, 14.7];
 const NOSE_WING = [14.6, 3.4, 18.2, 8, 18.4, 15.4, 11.6, 15.9];
+const MOUTH_CORNER = [21, 39, 23.4, 39.3, 25, 39, 26, 38.2];
 const NOSE_BASE = [-6.5, 14.2, -3, 17.4, 3, 17.4, 6.5, 14.2];
 
 /** Returns the face's skin, modelled with soft light and shade, and the nose. */
@@ -49,10 +51,11 @@ export function buildSkin(space: ChartSpace): ChartGroup[] {
           'crease',
           0.3,
         ),
-        fillOutlines(space.warpPair(NOSTRIL), 'crease', 0.9),
+        fillOutlines(space.warpPair(NOSTRIL), 'crease', 0.8),
+        fillOutlines(space.warpPair(taperSegment(MOUTH_CORNER, 0.6)), 'crease', 0.6),
       ],
     },
     // Covers the pale fringe that antialiasing leaves along a clip.
-    { marks: [{ path, paint: 'shadow', opacity: 0.9, strokeWidth: 0.45 }] },
+    { marks: [{ path, paint: 'shadow', opacity: 0.7, strokeWidth: 0.35 }] },
   ];
 }
