@@ -64,7 +64,7 @@ describe('faceTracker', () => {
 });
 
 describe('CameraView', () => {
-  const getCameraOwners = () => (screen.toJSON().children ?? []).map(child => child.type);
+  const getChildTypes = () => (screen.toJSON().children ?? []).map(child => child.type);
 
   async function renderCameraView(availability) {
     nativeTracker.checkAvailability.mockResolvedValue(availability);
@@ -80,20 +80,20 @@ describe('CameraView', () => {
     const CameraView = await renderCameraView('SUPPORTED_INSTALLED');
     screen.rerender(<CameraView isActive={false} />);
     expect(screen.root).toHaveStyle({ transform: [{ scaleX: -1 }] });
-    expect(getCameraOwners()).toEqual(['FaceCameraView']);
+    expect(getChildTypes()).toEqual(['FaceCameraView']);
   });
 
-  test('shows the plain preview on an unsupported device, only while active', async () => {
+  test('shows the plain preview under the snapshot cover when unsupported and active', async () => {
     const CameraView = await renderCameraView('UNSUPPORTED_DEVICE_NOT_CAPABLE');
-    expect(getCameraOwners()).toEqual(['Camera']);
+    expect(getChildTypes()).toEqual(['Camera', 'FaceCameraView']);
     screen.rerender(<CameraView isActive={false} />);
-    expect(getCameraOwners()).toEqual([]);
+    expect(getChildTypes()).toEqual(['FaceCameraView']);
   });
 
-  test('is empty on a device without a front camera', async () => {
+  test('has no plain preview on a device without a front camera', async () => {
     useCameraDevice.mockReturnValue(undefined);
     await renderCameraView('UNSUPPORTED_DEVICE_NOT_CAPABLE');
-    expect(getCameraOwners()).toEqual([]);
+    expect(getChildTypes()).toEqual(['FaceCameraView']);
   });
 });
 

@@ -24,7 +24,10 @@ function UntrackedPreview({ isActive }: CameraViewProps): ReactElement | null {
   );
 }
 
-/** The tracker's own view, replaced by a plain preview once `isUnsupported` frees the camera. */
+/**
+ * The tracker's own view, over a plain preview once `isUnsupported` frees the camera. It stays
+ * mounted then, because it also keeps that preview out of the app switcher's snapshot.
+ */
 export function createCameraView(
   isUnsupported: Observable<boolean>,
 ): ComponentType<CameraViewProps> {
@@ -32,11 +35,8 @@ export function createCameraView(
     const isUntracked = useSyncExternalStore(isUnsupported.subscribe, isUnsupported.getValue);
     return (
       <View style={[StyleSheet.absoluteFill, styles.unmirrored]}>
-        {isUntracked ? (
-          <UntrackedPreview isActive={isActive} />
-        ) : (
-          <FaceCameraView style={StyleSheet.absoluteFill} />
-        )}
+        {isUntracked && <UntrackedPreview isActive={isActive} />}
+        <FaceCameraView style={StyleSheet.absoluteFill} />
       </View>
     );
   };
