@@ -1,0 +1,48 @@
+import { UNITS_PER_POINT } from '../domain/geometry/pathUnits';
+import type { PatchGroup } from '../domain/geometry/planGroups';
+import { colours, legendColours, opacities } from './theme';
+
+/** The style of every band of a patch, as SVG attributes. */
+interface PatchFill {
+  fill: string;
+  fillOpacity: number;
+  fillRule: 'evenodd' | 'nonzero';
+}
+
+/** The outline of a patch's outermost band, as SVG attributes in path units. */
+interface PatchStroke {
+  stroke: string;
+  strokeOpacity: number;
+  strokeWidth: number;
+  strokeDasharray: number[] | undefined;
+}
+
+/** The dark edge of a line on the face. `width` is added to the line's, in points. */
+export const LINE_HALO = { width: 1.5, opacity: 0.45 } as const;
+
+/** In points, at a `markScale` of 1. */
+export const ARROW_WIDTH = 1.6;
+
+const BAND_OPACITY = 0.22;
+const MINT_OPACITY = 0.18;
+const MINT_DASHES = [3 * UNITS_PER_POINT, 3 * UNITS_PER_POINT];
+
+export function getPatchFill({ colour, emphasis, items }: PatchGroup): PatchFill {
+  const opacity = colour === 'mint' ? MINT_OPACITY : BAND_OPACITY;
+  return {
+    fill: legendColours[colour],
+    fillOpacity: emphasis === 'dimmed' ? BAND_OPACITY * opacities.dimmed : opacity,
+    // A single item may have holes; the outer bands of neighbouring items may overlap.
+    fillRule: items.length === 1 ? 'evenodd' : 'nonzero',
+  };
+}
+
+export function getPatchStroke({ colour, emphasis }: PatchGroup): PatchStroke {
+  const isSelected = emphasis === 'selected';
+  return {
+    stroke: isSelected ? colours.line : legendColours[colour],
+    strokeOpacity: emphasis === 'dimmed' ? opacities.dimmed : 0.95,
+    strokeWidth: (isSelected ? 1.6 : 0.9) * UNITS_PER_POINT,
+    strokeDasharray: colour === 'mint' ? MINT_DASHES : undefined,
+  };
+}
