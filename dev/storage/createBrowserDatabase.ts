@@ -21,21 +21,15 @@ async function restoreDatabase(): Promise<OpenDatabase> {
     readSnapshot(),
   ]);
   const connection = new sqlJs.Database(snapshot?.bytes);
-  enableSecureDelete(connection);
+  // The journal is replayed before the app configures the connection.
+  connection.run('PRAGMA secure_delete = ON');
   const { revision, transactions } = readJournal(snapshot?.revision);
   transactions.forEach(statements => runTransaction(connection, statements));
   return { connection, revision };
 }
 
-/** The app sets this pragma once, but restoring and exporting each open a new connection. */
-function enableSecureDelete(connection: Connection): void {
-  connection.run('PRAGMA secure_delete = ON');
-}
-
 async function writeCheckpoint({ connection, revision }: OpenDatabase): Promise<void> {
-  const bytes = connection.export();
-  enableSecureDelete(connection);
-  await writeSnapshot({ revision, bytes });
+  await writeSnapshot({ revision, bytes: connection.export() });
   writeJournal(readJournal(revision));
 }
 

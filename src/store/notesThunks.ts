@@ -28,7 +28,7 @@ function writeNotes(planId: string, text: string): StoreThunk<Promise<void>> {
  */
 export function saveNotes(planId: string, text: string): StoreThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const isWriting = selectUnsavedNotes(getState(), planId)?.error === null;
+    const isWriting = selectUnsavedNotes(getState(), planId)?.isWriting;
     dispatch(editNotes({ planId, text }));
     if (!isWriting) {
       await dispatch(writeNotes(planId, text));

@@ -6,6 +6,7 @@ import type { StoreThunk } from './createStore';
 import { retryUnsavedNotes } from './notesThunks';
 import {
   addPlanPage,
+  clearLibrary,
   removePlan,
   selectUnsavedNotes,
   setLibraryFault,
@@ -39,6 +40,7 @@ export function createPlan(
       dispatch(showStorageError(error, SAVE_FAILURE_MESSAGE));
       return false;
     }
+    dispatch(clearLibrary());
     dispatch(showToast({ kind: 'success', message: 'Saved to Plans' }));
     return true;
   };
@@ -60,9 +62,13 @@ export function loadPlanPage(): StoreThunk<Promise<void>> {
   };
 }
 
-/** Resolves with null when the plan cannot be read. Never rejects. */
+/** Resolves with the plan and its notes as last typed, or null if unreadable. Never rejects. */
 export function readPlan(planId: string): StoreThunk<Promise<Plan | null>> {
-  return (_dispatch, _getState, { repository }) => repository.readPlan(planId).catch(() => null);
+  return async (_dispatch, getState, { repository }) => {
+    const unsavedNotes = selectUnsavedNotes(getState(), planId);
+    const plan = await repository.readPlan(planId).catch(() => null);
+    return plan && unsavedNotes ? { ...plan, notes: normaliseNotes(unsavedNotes.text) } : plan;
+  };
 }
 
 /** Stores a normalised `name`. Resolves with null, or with the message of the failure. */
@@ -107,10 +113,9 @@ export function deletePlan(planId: string): StoreThunk<Promise<boolean>> {
   };
 }
 
-/** Shares the plan as a TXT file, with its notes as last typed. Never rejects. */
+/** Shares the plan as a TXT file. Never rejects. */
 export function exportPlan(planId: string): StoreThunk<Promise<void>> {
-  return async (dispatch, getState, { fileSharer }) => {
-    const unsavedNotes = selectUnsavedNotes(getState(), planId);
+  return async (dispatch, _getState, { fileSharer }) => {
     const plan = await dispatch(readPlan(planId));
     if (!plan) {
       dispatch(
@@ -118,9 +123,8 @@ export function exportPlan(planId: string): StoreThunk<Promise<void>> {
       );
       return;
     }
-    const notes = unsavedNotes ? normaliseNotes(unsavedNotes.text) : plan.notes;
     try {
-      await sharePlan(fileSharer, { ...plan, notes });
+      await sharePlan(fileSharer, plan);
     } catch {
       dispatch(
         showToast({ kind: 'error', message: 'Could not export – free some space and try again' }),

@@ -4,6 +4,9 @@ import { format } from 'date-fns/format';
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;
 
+/** Shown in place of the name of a stored plan that fails validation. */
+export const UNREADABLE_PLAN_NAME = 'Unreadable plan';
+
 const LINE_BREAK = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 /** Control characters other than tab and LF, and the byte order mark. SQLite drivers drop some. */
 const CONTROL_CHARACTER = /(?![\t\n])[\p{Cc}\uFEFF]/gu;

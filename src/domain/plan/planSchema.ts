@@ -4,7 +4,10 @@ import { meshSnapshotSchema } from '../mesh/meshSnapshot';
 import { OUTLINE_PATH_PATTERN } from './outlinePath';
 import { findNameError, findNotesError, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from './planFields';
 
-const timestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.endsWith('Z'));
+const timestampSchema = v.pipe(
+  v.string(),
+  v.check(text => new Date(text).toJSON() === text, 'timestamp must be in toISOString format'),
+);
 
 export const nameSchema = v.pipe(
   v.string(),

@@ -14,14 +14,19 @@ interface LibraryState {
 /** Notes as typed, kept until the database holds them. */
 interface UnsavedNotes {
   text: string;
-  /** Why they are not stored; null while a write is under way. */
+  isWriting: boolean;
+  /** Why the last write failed; null until one has. */
   error: string | null;
 }
 
+export type OpenPlan = Pick<Plan, 'id' | 'name' | 'createdAt' | 'meshSnapshot'>;
+
 interface PlansState {
   library: LibraryState;
-  /** The plan that Plan detail shows. Its `notes` follow what is typed. */
-  openPlan: Plan | null;
+  /** The plan that Plan detail shows. */
+  openPlan: OpenPlan | null;
+  /** As typed. They are apart from `openPlan`, so that a keystroke does not redraw the face. */
+  openPlanNotes: string;
   /** By plan ID. */
   unsavedNotes: Partial<Record<string, UnsavedNotes>>;
 }
@@ -29,6 +34,7 @@ interface PlansState {
 const initialState: PlansState = {
   library: { status: 'loading', summaries: [], totalCount: 0 },
   openPlan: null,
+  openPlanNotes: '',
   unsavedNotes: {},
 };
 
@@ -51,7 +57,8 @@ const plansSlice = createSlice({
       state.library = initialState.library;
     },
     setOpenPlan(state, { payload: plan }: PayloadAction<Plan | null>) {
-      state.openPlan = plan && { ...plan, notes: state.unsavedNotes[plan.id]?.text ?? plan.notes };
+      state.openPlan = plan;
+      state.openPlanNotes = plan?.notes ?? '';
     },
     setPlanName(state, { payload }: PayloadAction<{ planId: string; name: string }>) {
       const summary = state.library.summaries.find(({ id }) => id === payload.planId);
@@ -71,15 +78,17 @@ const plansSlice = createSlice({
       delete unsavedNotes[planId];
     },
     editNotes(state, { payload }: PayloadAction<{ planId: string; text: string }>) {
-      state.unsavedNotes[payload.planId] = { text: payload.text, error: null };
+      const error = state.unsavedNotes[payload.planId]?.error ?? null;
+      state.unsavedNotes[payload.planId] = { text: payload.text, isWriting: true, error };
       if (state.openPlan?.id === payload.planId) {
-        state.openPlan.notes = payload.text;
+        state.openPlanNotes = payload.text;
       }
     },
     /** Ends a write of the newest text; a null `error` means that it is stored. */
     settleNotes(state, { payload }: PayloadAction<{ planId: string; error: string | null }>) {
       const unsavedNotes = state.unsavedNotes[payload.planId];
       if (unsavedNotes && payload.error) {
+        unsavedNotes.isWriting = false;
         unsavedNotes.error = payload.error;
       } else {
         delete state.unsavedNotes[payload.planId];

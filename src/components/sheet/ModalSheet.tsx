@@ -1,0 +1,120 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { libraryColours } from '../../config/libraryColours';
+import { colours, durationsMs, radii, sizes } from '../../config/theme';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useStoreDispatch } from '../../store/hooks';
+import { setSheetOpen } from '../../store/slices/shellSlice';
+import { SheetHeader } from './SheetHeader';
+
+interface ModalSheetProps {
+  title: string;
+  subtitle?: string;
+  /** A control before the close button. */
+  headerAction?: ReactNode;
+  children: ReactNode;
+  /** True when a child takes the focus itself. */
+  hasAutoFocus?: boolean;
+  onClose: () => void;
+}
+
+const SLIDE_DISTANCE = 240;
+
+/**
+ * A sheet over a dimmed screen, which stays above the keyboard. It is open while it is mounted.
+ * It is no native modal, because iOS presents no share sheet or dialog while one is closing.
+ */
+export function ModalSheet({
+  title,
+  subtitle,
+  headerAction,
+  children,
+  hasAutoFocus,
+  onClose,
+}: ModalSheetProps): ReactElement {
+  const dispatch = useStoreDispatch();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  const dialog = useRef<View>(null);
+
+  useHardwareBack(onClose);
+  useEffect(() => {
+    Animated.timing(offset, {
+      toValue: 0,
+      duration: durationsMs.standard,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+    if (!hasAutoFocus) {
+      dialog.current?.focus();
+    }
+    dispatch(setSheetOpen(true));
+    return () => {
+      dispatch(setSheetOpen(false));
+    };
+  }, [dispatch, offset, hasAutoFocus]);
+
+  const position = {
+    marginTop: insets.top + 12,
+    paddingBottom: Math.max(insets.bottom, sizes.screenMargin),
+    transform: [{ translateY: offset }],
+  };
+  return (
+    <View
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      tabIndex={-1}
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={styles.dialog}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      {/* An edge-to-edge Android window is not resized by the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View style={[styles.sheet, position]}>
+          <SheetHeader title={title} subtitle={subtitle} onClose={onClose}>
+            {headerAction}
+          </SheetHeader>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: libraryColours.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    gap: 12,
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    paddingTop: sizes.screenMargin,
+    paddingHorizontal: sizes.screenMargin,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colours.sheet,
+  },
+});
