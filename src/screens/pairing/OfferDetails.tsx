@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { colours, radii } from '../../config/theme';
+import { colours, COMPACT_FONT_SCALE, radii } from '../../config/theme';
 import { formatAddress } from '../../domain/pairing/pairingAddress';
 import type { PairingOffer } from '../../domain/pairing/qrPayload';
 
@@ -25,6 +25,7 @@ export function OfferDetails({ offer, isCompact }: OfferDetailsProps): ReactElem
           </AppText>
           <AppText
             selectable
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             testID={testID}
             variant={isCompact ? 'subheading' : 'heading'}
             style={styles.value}

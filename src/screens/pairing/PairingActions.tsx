@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { colours } from '../../config/theme';
+import { colours, COMPACT_FONT_SCALE } from '../../config/theme';
 import { isSessionActive, type PairSession } from '../../domain/pairing/pairSession';
 import { useStoreDispatch } from '../../store/hooks';
 import { startPairing, stopPairing } from '../../store/slices/pairingSlice';
@@ -26,7 +26,7 @@ export function PairingActions({ session, hasWifi, onReturn }: PairingActionsPro
       {!isActive && (
         <View style={styles.row}>
           <Icon icon={faLockOpen} size={20} colour={colours.warning} />
-          <AppText style={styles.disclosure}>
+          <AppText maxFontSizeMultiplier={COMPACT_FONT_SCALE} style={styles.fill}>
             Your plan and face shape will travel unencrypted on this Wi-Fi.
           </AppText>
         </View>
@@ -40,23 +40,26 @@ export function PairingActions({ session, hasWifi, onReturn }: PairingActionsPro
           onPress={() => dispatch(stopPairing())}
           style={styles.stop}
         />
-        {isActive ? (
-          // Disabled at first, so that a double tap on "Start pairing" does not leave the QR.
+        {isWaiting && (
+          <AppText colour={colours.textSecondary} style={styles.waiting}>
+            Waiting for headset…
+          </AppText>
+        )}
+        {isActive && !isWaiting && (
           <Button
-            label={isWaiting ? 'Waiting for headset' : 'Back to the face'}
-            variant={isWaiting ? 'secondary' : 'primary'}
-            isLarge
-            disabled={isWaiting}
+            label="Back to the face"
+            variant="primary"
             onPress={onReturn}
-            style={styles.main}
+            style={styles.fill}
           />
-        ) : (
+        )}
+        {!isActive && (
           <Button
             label="Start pairing"
             variant="primary"
             disabled={!hasWifi}
             onPress={() => dispatch(startPairing())}
-            style={styles.main}
+            style={styles.fill}
           />
         )}
       </View>
@@ -65,10 +68,10 @@ export function PairingActions({ session, hasWifi, onReturn }: PairingActionsPro
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: 12, paddingTop: 12 },
+  actions: { gap: 12, paddingTop: 12, borderTopWidth: 1, borderColor: colours.divider },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 4 },
-  disclosure: { flex: 1 },
-  buttons: { flexWrap: 'wrap', gap: 8, paddingHorizontal: 0 },
+  buttons: { gap: 8, paddingHorizontal: 0 },
   stop: { minWidth: 104 },
-  main: { flexGrow: 1 },
+  fill: { flex: 1 },
+  waiting: { flex: 1, textAlign: 'center' },
 });

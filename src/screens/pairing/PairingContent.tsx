@@ -22,7 +22,7 @@ interface PairingContentProps {
 const COMPACT_WIDTH = 350;
 const TABLET_WIDTH = 480;
 /** The picture's width as a share of the scroll area's height, which leaves room for the text. */
-const PREVIEW_SCALE = 0.7;
+const PREVIEW_SCALES = { alone: 0.62, withNotice: 0.48 };
 
 function getNoticeReason(session: PairSession, hasWifi: boolean): EndReason | null {
   if (isSessionActive(session)) {
@@ -39,6 +39,7 @@ export function PairingContent({ session, hasWifi }: PairingContentProps): React
   const [size, onLayout] = useLayoutSize();
   const streamTopic = useStoreSelector(selectStreamTopic);
   const noticeReason = getNoticeReason(session, hasWifi);
+  const previewScale = PREVIEW_SCALES[noticeReason ? 'withNotice' : 'alone'];
   const isActive = isSessionActive(session);
   return (
     <View style={styles.area} onLayout={onLayout}>
@@ -63,7 +64,7 @@ export function PairingContent({ session, hasWifi }: PairingContentProps): React
           ) : (
             <>
               <HeadsetPreview
-                width={Math.min(size.width, size.height * PREVIEW_SCALE)}
+                width={Math.min(size.width, size.height * previewScale)}
                 isConnected={isActive}
               />
               <PairingInstructions topic={isActive ? streamTopic : 'introduction'} />
@@ -77,5 +78,5 @@ export function PairingContent({ session, hasWifi }: PairingContentProps): React
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingVertical: 4 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingTop: 4, paddingBottom: 12 },
 });

@@ -32,9 +32,9 @@ const INSTRUCTIONS = {
 };
 
 const STEPS = [
-  'Put both devices on a Wi-Fi you trust',
-  'Open the Chiaro viewer on the headset',
-  'Scan the code that appears here',
+  'Put both devices on one Wi-Fi',
+  'Open the viewer on the headset',
+  'Scan the QR code shown here',
 ];
 
 /** Returns the topic that describes what a connected headset receives. */
