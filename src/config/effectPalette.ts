@@ -22,10 +22,10 @@ const CHART_HIGHLIGHTS: PaintTable = {
 /** The face in view may have any tone, so each of these is lighter than the lightest skin. */
 const CAMERA_HIGHLIGHTS: PaintTable = {
   light: ['#FFF7EC', 0.46],
-  medium: ['#FFECD2', 0.4],
-  tan: ['#FFE9BE', 0.33],
-  deep: ['#FFE6BE', 0.25],
-  veryDeep: ['#FFE6BE', 0.21],
+  medium: ['#FFE8C6', 0.33],
+  tan: ['#FFE7BE', 0.29],
+  deep: ['#FFE7BE', 0.24],
+  veryDeep: ['#FFE7BE', 0.21],
 };
 
 const CHART_CONTOURS: PaintTable = {

@@ -8,7 +8,7 @@ import type { Observable } from '../../domain/observable';
 import { useObservableSelector } from '../../hooks/useObservable';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import type { ZoomControl } from './zoomControl';
+import { getZoomLevel, type ZoomControl } from './zoomControl';
 
 interface ZoomButtonsProps {
   zoom: Observable<Viewport>;
@@ -18,7 +18,7 @@ interface ZoomButtonsProps {
 
 /** Zoom for people who cannot pinch. At 1× it is a single button, to keep the face clear. */
 export function ZoomButtons({ zoom, onStep, style }: ZoomButtonsProps): ReactElement {
-  const scale = useObservableSelector(zoom, viewport => Math.round(viewport.scale * 10) / 10);
+  const scale = useObservableSelector(zoom, getZoomLevel);
   return (
     <View style={[styles.capsule, style]}>
       <IconButton

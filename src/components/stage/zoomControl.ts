@@ -18,6 +18,11 @@ export interface ZoomControl {
 
 const DOUBLE_TAP_SCALE = 2.5;
 
+/** Returns the scale as users read it: to one decimal, and above 1 whenever the picture is zoomed. */
+export function getZoomLevel({ scale }: Viewport): number {
+  return scale > MIN_ZOOM ? Math.max(Math.round(scale * 10), MIN_ZOOM * 10 + 1) / 10 : MIN_ZOOM;
+}
+
 export function createZoomControl(
   zoom: AnimatedViewport,
   size: Size,
@@ -37,7 +42,7 @@ export function createZoomControl(
     },
     stepZoom(direction) {
       const viewport = zoom.getTarget();
-      const scale = (direction > 0 ? Math.floor : Math.ceil)(viewport.scale + direction);
+      const scale = (direction > 0 ? Math.floor : Math.ceil)(getZoomLevel(viewport) + direction);
       moveZoom(zoomViewport(viewport, scale, getBoundsCentre(visibleArea), size), durationMs);
     },
     toggleZoom(focalPoint) {

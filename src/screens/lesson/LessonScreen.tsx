@@ -16,6 +16,8 @@ import { LessonStage } from './LessonStage';
 
 /** In portrait the picture takes this share of the screen's height. */
 const STAGE_HEIGHT_RATIO = 0.5;
+/** On a squarer screen the face would not fit beside the text. */
+const MIN_LANDSCAPE_ASPECT = 1.15;
 
 export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): ReactElement {
   const { effect } = route.params;
@@ -23,7 +25,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): Reac
   const dispatch = useStoreDispatch();
   const [size, onLayout] = useLayoutSize();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, sizes.screenMargin);
-  const isLandscape = size !== null && size.width > size.height;
+  const isLandscape = size !== null && size.width > size.height * MIN_LANDSCAPE_ASPECT;
 
   const previewOnFace = (): void => {
     dispatch(previewPrinciple(effect, isProductEffect(effect) ? 'effect' : 'map'));
@@ -70,11 +72,6 @@ const styles = StyleSheet.create({
   sideStage: { flex: 1, marginLeft: sizes.screenMargin },
   sidePanel: { width: sizes.sidePanel, maxWidth: '50%' },
   content: { gap: 8, paddingHorizontal: sizes.screenMargin, paddingBottom: 16 },
-  readable: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.readableWidth,
-    paddingHorizontal: 4,
-  },
+  readable: { alignSelf: 'center', width: '100%', maxWidth: sizes.readableWidth },
   footer: { paddingTop: 8, paddingHorizontal: sizes.screenMargin },
 });

@@ -31,13 +31,7 @@ export function LessonSection({
 }
 
 const styles = StyleSheet.create({
-  section: {
-    gap: 12,
-    marginHorizontal: -4,
-    padding: 16,
-    borderRadius: radii.card,
-    backgroundColor: colours.card,
-  },
+  section: { gap: 12, padding: 16, borderRadius: radii.card, backgroundColor: colours.card },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
 });

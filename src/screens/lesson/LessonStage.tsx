@@ -5,7 +5,7 @@ import { LessonMapLayer } from '../../components/face/LessonMapLayer';
 import { DISPLAY_MODE_OPTIONS } from '../../components/review/DisplayModeSwitch';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { FaceStage } from '../../components/stage/FaceStage';
-import { radii, sizes } from '../../config/theme';
+import { radii } from '../../config/theme';
 import { isProductEffect } from '../../domain/geometry/effect/effectShapes';
 import { createFrontalFrame } from '../../domain/geometry/frontalFrame';
 import type { Lesson } from '../../domain/lessons/lessons';
@@ -26,7 +26,8 @@ const LESSON_FRAMES = createObservable(
   createFrontalFrame(REFERENCE_VERTICES, { width: 8, height: 1.54, offsetY: 0.03 }),
 );
 
-const CONTROL_INSET = 12;
+/** Brings the zoom buttons level with the Map / Effect switch. */
+const TOP_INSET = 4;
 
 /** A lesson's zoomable face chart, as a map or as bare skin beside the applied product. */
 export function LessonStage({ lesson, style }: LessonStageProps): ReactElement {
@@ -40,7 +41,7 @@ export function LessonStage({ lesson, style }: LessonStageProps): ReactElement {
       <FaceStage
         label={`Face chart for ${title}. ${caption}`}
         frames={LESSON_FRAMES}
-        topInset={CONTROL_INSET - 8}
+        topInset={TOP_INSET}
       >
         {mesh => (
           <>
@@ -76,5 +77,5 @@ export function LessonStage({ lesson, style }: LessonStageProps): ReactElement {
 
 const styles = StyleSheet.create({
   stage: { borderRadius: radii.sheet, overflow: 'hidden' },
-  modeSwitch: { position: 'absolute', top: CONTROL_INSET, left: sizes.screenMargin },
+  modeSwitch: { position: 'absolute', top: 12, left: 12 },
 });
