@@ -15,6 +15,8 @@ interface LabelledSliderProps {
   minimum: number;
   maximum: number;
   step?: number;
+  /** Puts the label on a line of its own, above the slider. */
+  isStacked?: boolean;
   onChange: (value: number) => void;
 }
 
@@ -26,11 +28,17 @@ export function LabelledSlider({
   minimum,
   maximum,
   step = 1,
+  isStacked,
   onChange,
 }: LabelledSliderProps): ReactElement {
   return (
     <View style={styles.row}>
-      <AppText aria-hidden colour={colours.textSecondary}>
+      <AppText
+        aria-hidden
+        variant={isStacked ? 'subheading' : 'body'}
+        colour={isStacked ? colours.text : colours.textSecondary}
+        style={isStacked && styles.stackedLabel}
+      >
         {label}
       </AppText>
       <Slider
@@ -53,7 +61,7 @@ export function LabelledSlider({
         thumbTintColor={colours.selected}
         style={styles.slider}
       />
-      <AppText aria-hidden variant="label" style={styles.value}>
+      <AppText aria-hidden variant="label" style={[styles.value, isStacked && styles.stackedValue]}>
         {valueText}
       </AppText>
     </View>
@@ -62,6 +70,8 @@ export function LabelledSlider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  stackedLabel: { width: '100%' },
+  stackedValue: { minWidth: 40 },
   slider: { flexGrow: 1, flexBasis: 96, height: sizes.touchTarget },
   value: { minWidth: 68, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

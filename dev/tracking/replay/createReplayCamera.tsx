@@ -14,7 +14,6 @@ export function createReplayCamera(): BrowserCamera {
   const shownFace = createObservable<ReplayFace | null>(null);
   const swayTimeMs = createObservable(0);
   const isMoving = createObservable(false);
-  let isFrozen = false;
   let sampleTimeMs = -Infinity;
   let shownSample: MeshSample | null = null;
   let unsubscribe: (() => void) | undefined;
@@ -39,26 +38,22 @@ export function createReplayCamera(): BrowserCamera {
       const timeMs = isStill ? 0 : sampleTimeMs;
       const { frame, projection } = createReplayFrame(face, timeMs);
       const isLost = options.tracker === 'lost';
-      const sample = {
+      shownSample = {
         faces: isLost ? [] : [frame],
         projection,
         isLowLight: options.tracker === 'lowLight',
       };
-      isMoving.setValue(!isStill && !isFrozen);
-      if (!isFrozen) {
-        shownSample = sample;
-        shownFace.setValue(isLost ? null : face);
-        swayTimeMs.setValue(timeMs);
-      }
-      return sample;
+      isMoving.setValue(!isStill);
+      shownFace.setValue(isLost ? null : face);
+      swayTimeMs.setValue(timeMs);
+      return shownSample;
     },
     async freezePicture() {
-      isFrozen = true;
       isMoving.setValue(false);
       return shownSample;
     },
     resumePicture() {
-      isFrozen = false;
+      sampleTimeMs = -Infinity;
     },
   };
 

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Circle, G, Text } from 'react-native-svg';
+import { ARROW_WIDTH } from '../../config/markStyles';
 import { colours, fonts, legendColours } from '../../config/theme';
 import { BADGE_RADIUS, layOutArrows } from '../../domain/geometry/arrowLayout';
 import type { ProjectedMesh } from '../../domain/geometry/projectedMesh';
@@ -45,7 +46,7 @@ export const ArrowLayer = memo(
     const { path, badges, markScale } = layOutArrows(mesh, guidance, selectedIds);
     return (
       <>
-        <HaloPath testID="arrows" path={path} width={1.6 * markScale} />
+        <HaloPath testID="arrows" path={path} width={ARROW_WIDTH * markScale} />
         {showBadges &&
           badges.map(({ item, stepNumber, x, y }) => (
             <G key={item.id} testID="badge" transform={[markScale, 0, 0, markScale, x, y]}>

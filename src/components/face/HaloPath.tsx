@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
+import { LINE_HALO } from '../../config/markStyles';
 import { colours } from '../../config/theme';
 import { PATH_UNIT_TRANSFORM, UNITS_PER_POINT } from '../../domain/geometry/pathUnits';
 
@@ -13,9 +14,6 @@ interface HaloPathProps {
   opacity?: number;
   testID?: string;
 }
-
-const HALO_WIDTH = 1.5;
-const HALO_OPACITY = 0.45;
 
 /** A line with a dark halo, which stays legible on any skin. */
 export function HaloPath({
@@ -38,8 +36,8 @@ export function HaloPath({
       <Path
         d={path}
         stroke={colours.halo}
-        strokeOpacity={opacity * HALO_OPACITY}
-        strokeWidth={(width + HALO_WIDTH) * UNITS_PER_POINT}
+        strokeOpacity={opacity * LINE_HALO.opacity}
+        strokeWidth={(width + LINE_HALO.width) * UNITS_PER_POINT}
       />
       <Path
         d={path}
