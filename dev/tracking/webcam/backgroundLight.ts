@@ -5,11 +5,11 @@ import type { LightThresholds } from '../../../src/services/native/tracking/lowL
 export const BACKGROUND_LIGHT_THRESHOLDS: LightThresholds = { enter: 0.15, exit: 0.2 };
 
 const GRID_SIZE = 16;
-/** Columns within this many face widths of the face's centre may show ears, neck or shoulders. */
+/** Columns within this many face widths of the face's centre may show the ears or the neck. */
 const EXCLUDED_FACE_WIDTHS = 0.9;
 
 /**
- * Returns the brightest value beside the person, from 0 to 1, or undefined when they fill
+ * Returns the brightest value beside the head, from 0 to 1, or undefined when it fills
  * `picture`. Browsers have no light estimate, and the brightness of skin is not one.
  * `faceBounds` is in fractions of the picture's size.
  */
@@ -17,14 +17,15 @@ export function measureBackgroundLight(
   picture: ImageBitmap,
   faceBounds: Bounds,
 ): number | undefined {
-  const { left, right } = faceBounds;
+  const { left, right, bottom } = faceBounds;
   const context = new OffscreenCanvas(GRID_SIZE, GRID_SIZE).getContext('2d')!;
   context.drawImage(picture, 0, 0, GRID_SIZE, GRID_SIZE);
   const values = context.getImageData(0, 0, GRID_SIZE, GRID_SIZE).data.filter((_, index) => {
     const x = (((index >> 2) % GRID_SIZE) + 0.5) / GRID_SIZE;
     const distance = Math.abs(x - (left + right) / 2);
     const isAlpha = index % 4 === 3;
-    return !isAlpha && distance > EXCLUDED_FACE_WIDTHS * (right - left);
+    const isAboveShoulders = Math.floor(index / 4 / GRID_SIZE) + 1 <= bottom * GRID_SIZE;
+    return !isAlpha && isAboveShoulders && distance > EXCLUDED_FACE_WIDTHS * (right - left);
   });
   return values.length > 0 ? Math.max(...values) / 255 : undefined;
 }
