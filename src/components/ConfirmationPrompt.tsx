@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { colours, durationsMs, radii, sizes } from '../config/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -33,7 +33,6 @@ export function ConfirmationPrompt({
   return (
     <Modal
       isVisible
-      avoidKeyboard
       aria-label={title}
       animationIn="fadeIn"
       // The library reads a duration of 0 as "use the default".
@@ -43,37 +42,40 @@ export function ConfirmationPrompt({
       // A stray tap must not discard typed text.
       onBackdropPress={children ? undefined : onCancel}
     >
-      <ScrollView
-        style={styles.card}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <AppText role="heading" variant="heading" style={styles.centred}>
-          {title}
-        </AppText>
-        {message && (
-          <AppText colour={colours.textSecondary} style={styles.centred}>
-            {message}
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <ScrollView
+          style={styles.card}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          <AppText role="heading" variant="heading" style={styles.centred}>
+            {title}
           </AppText>
-        )}
-        {children}
-        <View style={styles.actions}>
-          <Button label="Cancel" isLarge onPress={onCancel} style={styles.action} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLarge
-            disabled={isConfirmDisabled}
-            onPress={onConfirm}
-            style={styles.action}
-          />
-        </View>
-      </ScrollView>
+          {message && (
+            <AppText colour={colours.textSecondary} style={styles.centred}>
+              {message}
+            </AppText>
+          )}
+          {children}
+          <View style={styles.actions}>
+            <Button label="Cancel" isLarge onPress={onCancel} style={styles.action} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLarge
+              disabled={isConfirmDisabled}
+              onPress={onConfirm}
+              style={styles.action}
+            />
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   card: {
     flexGrow: 0,
     alignSelf: 'center',

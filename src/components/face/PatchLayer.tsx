@@ -2,8 +2,8 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 import { getPatchFill, getPatchStroke } from '../../config/markStyles';
 import { buildPatchBands } from '../../domain/geometry/patchPaths';
-import { PATH_UNIT_TRANSFORM, UNITS_PER_POINT } from '../../domain/geometry/pathUnits';
-import { groupPatches, type PatchGroup } from '../../domain/geometry/planGroups';
+import { PATH_UNIT_TRANSFORM } from '../../domain/geometry/pathUnits';
+import { groupPatches } from '../../domain/geometry/planGroups';
 import type { ProjectedMesh } from '../../domain/geometry/projectedMesh';
 import type { Guidance } from '../../domain/guidance/guidanceSchema';
 

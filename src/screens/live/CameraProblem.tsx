@@ -41,7 +41,8 @@ const PROBLEMS: Record<
   installRequired: {
     icon: faDownload,
     title: 'Face tracking needs an update',
-    message: 'Install or update Google Play Services for AR to see the mesh on your face.',
+    message:
+      'Install or update Google Play Services for AR to see the mesh on your face. This needs Google Play and an internet connection.',
     actionLabel: 'Install',
   },
   cameraUnavailable: {
