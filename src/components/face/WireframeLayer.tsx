@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { Path, type PathProps } from 'react-native-svg';
 import { colours } from '../../config/theme';
 import { PATH_UNIT_TRANSFORM, UNITS_PER_POINT } from '../../domain/geometry/pathUnits';
 import type { ProjectedMesh } from '../../domain/geometry/projectedMesh';
@@ -9,17 +9,36 @@ interface WireframeLayerProps {
   mesh: ProjectedMesh;
   /** True while something else on the face matters more. */
   isFaded?: boolean;
+  /** Adds a dark edge, so that single vertices can be told apart on light skin. */
+  hasHalo?: boolean;
 }
 
-export const WireframeLayer = memo(({ mesh, isFaded }: WireframeLayerProps): ReactElement => (
-  <Path
-    testID="wireframe"
-    d={buildWireframePath(mesh.points, mesh.visibility)}
-    transform={PATH_UNIT_TRANSFORM}
-    fill="none"
-    stroke={colours.line}
-    strokeOpacity={isFaded ? 0.12 : 0.5}
-    strokeWidth={0.5 * UNITS_PER_POINT}
-    strokeLinejoin="bevel"
-  />
-));
+export const WireframeLayer = memo(
+  ({ mesh, isFaded, hasHalo }: WireframeLayerProps): ReactElement => {
+    const pathProps: PathProps = {
+      d: buildWireframePath(mesh.points, mesh.visibility),
+      transform: PATH_UNIT_TRANSFORM,
+      fill: 'none',
+      strokeLinejoin: 'bevel',
+    };
+    return (
+      <>
+        {hasHalo && (
+          <Path
+            {...pathProps}
+            stroke={colours.halo}
+            strokeOpacity={0.22}
+            strokeWidth={UNITS_PER_POINT}
+          />
+        )}
+        <Path
+          {...pathProps}
+          testID="wireframe"
+          stroke={colours.line}
+          strokeOpacity={isFaded ? 0.12 : 0.55}
+          strokeWidth={0.5 * UNITS_PER_POINT}
+        />
+      </>
+    );
+  },
+);

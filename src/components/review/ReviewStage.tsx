@@ -93,7 +93,7 @@ export function ReviewStage({
             />
           )}
           {(needsWireframe || (!isChart && (!isEffect || isUndone))) && (
-            <WireframeLayer mesh={mesh} isFaded={isWireframeFaded} />
+            <WireframeLayer mesh={mesh} isFaded={isWireframeFaded} hasHalo={needsWireframe} />
           )}
           {showEffect && (
             <EffectLayer
@@ -116,9 +116,6 @@ export function ReviewStage({
           )}
           {viewState.showAxis && <AxisLayer mesh={mesh} />}
           {measuredSegments.length > 0 && <SegmentLayer mesh={mesh} segments={measuredSegments} />}
-          {paintedVertexIds.length > 0 && (
-            <SelectionLayer mesh={mesh} vertexIds={paintedVertexIds} />
-          )}
           {(showIds || paintedVertexIds.length > 0) && (
             <VertexIdLayer
               mesh={mesh}
@@ -126,6 +123,9 @@ export function ReviewStage({
               selectedVertexIds={paintedVertexIds}
               showAll={showIds}
             />
+          )}
+          {paintedVertexIds.length > 0 && (
+            <SelectionLayer mesh={mesh} vertexIds={paintedVertexIds} />
           )}
         </>
       )}

@@ -55,6 +55,8 @@ export function useStageGestures({
 
   return useSimultaneousGestures(
     usePinchGesture({
+      // On iOS a one-finger pan ignores a second finger instead of being cancelled by it.
+      onActivate: () => stroke?.onEnd(true),
       onUpdate: ({ scaleChange, focalX, focalY }) =>
         zoomControl.scaleBy(scaleChange, { x: focalX, y: focalY }),
     }),

@@ -32,3 +32,10 @@ export function createPrincipleGuidance(effect: Effect): Guidance[] {
     createSurfaceGuidance({ surface }, effect),
   );
 }
+
+/** An example plan that shows the five principles that use a product, for illustrations. */
+export const EXAMPLE_GUIDANCE: readonly Guidance[] = (
+  ['advance', 'recede', 'lift', 'warm', 'mattify'] as const
+)
+  .flatMap(createPrincipleGuidance)
+  .filter(({ region }) => region !== 'underEye' && region !== 'jaw');

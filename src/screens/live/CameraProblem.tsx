@@ -9,6 +9,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import type { IconDefinition } from '../../components/Icon';
 import { MessageState } from '../../components/MessageState';
+import { StageToolbar } from '../../components/stage/StageToolbar';
+import { StreamingIndicator } from '../../components/StreamingIndicator';
 import { colours } from '../../config/theme';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { StackNavigation } from '../../navigation/routes';
@@ -82,6 +84,9 @@ export function CameraProblem({ kind, onResolve }: CameraProblemProps): ReactEle
           />
         </View>
       </MessageState>
+      <StageToolbar>
+        <StreamingIndicator />
+      </StageToolbar>
     </ScrollView>
   );
 }

@@ -8,15 +8,11 @@ import { FaceIllustration } from '../../components/stage/FaceIllustration';
 import { StageBackdrop } from '../../components/stage/StageBackdrop';
 import { colours } from '../../config/theme';
 import type { Framing } from '../../domain/geometry/frontalFrame';
-import { createPrincipleGuidance } from '../../domain/guidance/principleGuidance';
+import { EXAMPLE_GUIDANCE } from '../../domain/guidance/principleGuidance';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** Wide enough that the height alone sets the size of the face. */
 const HERO_FRAMING: Framing = { width: 12, height: 1.8, offsetY: 0.1 };
-
-const HERO_GUIDANCE = (['advance', 'recede', 'lift', 'warm', 'mattify'] as const).flatMap(effect =>
-  createPrincipleGuidance(effect),
-);
 
 const FADE_STOPS = [
   { offset: 0.76, colour: colours.screen, opacity: 0 },
@@ -35,8 +31,8 @@ export function NoticeHero(): ReactElement {
             {mesh => (
               <>
                 <FaceChartLayer mesh={mesh} skinTone="tan" headwear="hair" />
-                <PatchLayer mesh={mesh} guidance={HERO_GUIDANCE} />
-                <ArrowLayer mesh={mesh} guidance={HERO_GUIDANCE} />
+                <PatchLayer mesh={mesh} guidance={EXAMPLE_GUIDANCE} />
+                <ArrowLayer mesh={mesh} guidance={EXAMPLE_GUIDANCE} />
               </>
             )}
           </FaceIllustration>

@@ -4,7 +4,7 @@ import { PatchLayer } from '../../components/face/PatchLayer';
 import { WireframeLayer } from '../../components/face/WireframeLayer';
 import { FaceIllustration } from '../../components/stage/FaceIllustration';
 import type { Framing } from '../../domain/geometry/frontalFrame';
-import { createPrincipleGuidance } from '../../domain/guidance/principleGuidance';
+import { EXAMPLE_GUIDANCE } from '../../domain/guidance/principleGuidance';
 import { decodeMeshSnapshot } from '../../domain/mesh/meshSnapshot';
 import { useStoreSelector } from '../../store/hooks';
 import { selectStreamContent } from '../../store/reviewSelectors';
@@ -18,10 +18,6 @@ interface HeadsetPreviewProps {
 
 /** Wide enough that the height alone sets the size of the face. */
 const FRAMING: Framing = { width: 12, height: 1.52, offsetY: -0.07 };
-
-const EXAMPLE_GUIDANCE = (['advance', 'recede', 'lift', 'warm', 'mattify'] as const).flatMap(
-  effect => createPrincipleGuidance(effect),
-);
 
 /** A headset whose visor shows the frozen or saved face, or else the reference face. */
 export function HeadsetPreview({ width, isConnected }: HeadsetPreviewProps): ReactElement {
