@@ -4,9 +4,10 @@ import type { Plan } from '../domain/plan/planSchema';
 import { sharePlan } from '../services/export/sharePlan';
 import type { StoreThunk } from './createStore';
 import { retryUnsavedNotes } from './notesThunks';
+import { setSaveStatus } from './slices/draftSlice';
 import {
   addPlanPage,
-  clearLibrary,
+  recordCreatedPlan,
   removePlan,
   selectUnsavedNotes,
   setLibraryFault,
@@ -25,11 +26,12 @@ export function createPlan(
   content: Pick<Plan, 'meshSnapshot' | 'guidance' | 'overlayId'>,
 ): StoreThunk<Promise<boolean>> {
   return async (dispatch, _getState, { repository }) => {
+    const id = nanoid();
     const createdAt = new Date().toISOString();
     try {
       await repository.insertPlan({
         ...content,
-        id: nanoid(),
+        id,
         name: formatDefaultName(createdAt),
         createdAt,
         updatedAt: createdAt,
@@ -40,7 +42,7 @@ export function createPlan(
       dispatch(showStorageError(error, SAVE_FAILURE_MESSAGE));
       return false;
     }
-    dispatch(clearLibrary());
+    dispatch(recordCreatedPlan(id));
     dispatch(showToast({ kind: 'success', message: 'Saved to Plans' }));
     return true;
   };
@@ -100,7 +102,7 @@ export function finishDeletion(message: string): StoreThunk<Promise<void>> {
 
 /** Shows the outcome in a toast, and resolves with whether the plan was deleted. */
 export function deletePlan(planId: string): StoreThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { repository }) => {
+  return async (dispatch, getState, { repository }) => {
     try {
       await repository.deletePlan(planId);
     } catch (error) {
@@ -108,6 +110,10 @@ export function deletePlan(planId: string): StoreThunk<Promise<boolean>> {
       return false;
     }
     dispatch(removePlan(planId));
+    const { plans, draft } = getState();
+    if (planId === plans.lastCreatedPlanId && draft.saveStatus === 'saved') {
+      dispatch(setSaveStatus('unsaved'));
+    }
     await Promise.all([dispatch(finishDeletion('Plan deleted')), dispatch(retryUnsavedNotes())]);
     return true;
   };

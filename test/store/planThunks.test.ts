@@ -25,6 +25,16 @@ test('a full disk keeps the draft, and a retry by double tap saves it once', asy
   });
 });
 
+test('the draft can be saved again once its own plan is deleted', async () => {
+  const { dispatch, getState } = await createSeededStore(createSavedPlans(1));
+  await dispatch(runAutoCorrect());
+  await dispatch(saveDraft());
+  await dispatch(deletePlan('plan-1'));
+  expect(getState().draft.saveStatus).toBe('saved');
+  await dispatch(deletePlan(getState().plans.lastCreatedPlanId));
+  expect(getState().draft.saveStatus).toBe('unsaved');
+});
+
 test('paging lists each plan once, despite repeated requests and a deletion between them', async () => {
   const plans = createSavedPlans(60);
   const { dispatch, getState } = await createSeededStore(plans);

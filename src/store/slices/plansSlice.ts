@@ -23,6 +23,8 @@ export type OpenPlan = Pick<Plan, 'id' | 'name' | 'createdAt' | 'meshSnapshot'>;
 
 interface PlansState {
   library: LibraryState;
+  /** The plan that the draft was last saved as. */
+  lastCreatedPlanId: string | null;
   /** The plan that Plan detail shows. */
   openPlan: OpenPlan | null;
   /** As typed. They are apart from `openPlan`, so that a keystroke does not redraw the face. */
@@ -33,6 +35,7 @@ interface PlansState {
 
 const initialState: PlansState = {
   library: { status: 'loading', summaries: [], totalCount: 0 },
+  lastCreatedPlanId: null,
   openPlan: null,
   openPlanNotes: '',
   unsavedNotes: {},
@@ -54,6 +57,11 @@ const plansSlice = createSlice({
       state.library.status = payload;
     },
     clearLibrary(state) {
+      state.library = initialState.library;
+    },
+    /** An open library reads its pages again, since each of them has shifted. */
+    recordCreatedPlan(state, { payload: planId }: PayloadAction<string>) {
+      state.lastCreatedPlanId = planId;
       state.library = initialState.library;
     },
     setOpenPlan(state, { payload: plan }: PayloadAction<Plan | null>) {
@@ -107,6 +115,7 @@ export const {
   addPlanPage,
   setLibraryFault,
   clearLibrary,
+  recordCreatedPlan,
   setOpenPlan,
   setPlanName,
   removePlan,
