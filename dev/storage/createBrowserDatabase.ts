@@ -6,8 +6,8 @@ import { readJournal, writeJournal } from './journalStore';
 import { readSnapshot, writeSnapshot } from './snapshotStore';
 import { runStatement, runTransaction, simulateFullDisk } from './sqlJsStatements';
 
-/** At 30 kB a plan, a full journal stays far below the 5 MB quota of localStorage. */
-const MAX_JOURNAL_LENGTH = 50;
+/** In transactions. At 30 kB a plan, the journal stays far below localStorage's 5 MB quota. */
+const CHECKPOINT_INTERVAL = 50;
 
 /** The in-memory database after `revision` transactions. */
 interface OpenDatabase {
@@ -44,9 +44,15 @@ async function commitStatements(database: OpenDatabase, statements: SqlStatement
   database.revision++;
   // Deleted rows must also leave the journal and the previous snapshot.
   const isDeletion = statements.some(({ sql }) => sql.startsWith('DELETE'));
-  if (isDeletion || transactions.length >= MAX_JOURNAL_LENGTH) {
+  if (isDeletion || transactions.length % CHECKPOINT_INTERVAL === 0) {
     // The journal already holds the transaction, so a failed checkpoint does not undo it.
-    await writeCheckpoint(database).catch(error => console.error('Checkpoint failed', error));
+    const checkpoint = writeCheckpoint(database).catch(error =>
+      console.error('writeCheckpoint failed', error),
+    );
+    // The next keystroke of a note must reach the journal without waiting for IndexedDB.
+    if (!statements.some(({ sql }) => sql.startsWith('UPDATE'))) {
+      await checkpoint;
+    }
   }
 }
 

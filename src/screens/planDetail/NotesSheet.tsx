@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { CountedTextField } from '../../components/CountedTextField';
 import { ModalSheet } from '../../components/sheet/ModalSheet';
@@ -18,6 +18,9 @@ export function NotesSheet({ planId, onClose }: NotesSheetProps): ReactElement {
   const error = useStoreSelector(state => selectNotesError(state, planId));
   const characterCount = countCodePoints(normaliseNotes(text));
   const canRetry = error !== null && characterCount <= MAX_NOTES_LENGTH;
+  // The caret starts after the existing notes; from then on the field owns its selection.
+  const [isMounted, setMounted] = useState(false);
+  useEffect(() => setMounted(true), []);
   return (
     <ModalSheet
       title="Notes"
@@ -32,6 +35,7 @@ export function NotesSheet({ planId, onClose }: NotesSheetProps): ReactElement {
         placeholder="What worked, and what to try next time"
         hint="Notes save as you type"
         value={text}
+        selection={isMounted ? undefined : { start: text.length, end: text.length }}
         characterCount={characterCount}
         characterLimit={MAX_NOTES_LENGTH}
         error={error}

@@ -9,6 +9,7 @@ import { PlanActions } from '../../components/planActions/PlanActions';
 import { DisplayModeSwitch } from '../../components/review/DisplayModeSwitch';
 import { ReviewStage } from '../../components/review/ReviewStage';
 import { StageHint } from '../../components/review/StageHint';
+import { ModalBackground } from '../../components/sheet/ModalBackground';
 import { SheetHost } from '../../components/sheet/SheetHost';
 import { StageToolbar } from '../../components/stage/StageToolbar';
 import { StreamingIndicator } from '../../components/StreamingIndicator';
@@ -41,28 +42,30 @@ export function SavedPlanReview({ plan, onBack }: SavedPlanReviewProps): ReactEl
 
   return (
     <SheetHost>
-      <ReviewStage
-        scope="saved"
-        label={`Face chart of ${plan.name}`}
-        frames={frames}
-        topInset={toolbarSize?.height}
-      />
-      <StageToolbar onLayout={onToolbarLayout}>
-        <IconButton icon={faChevronLeft} label="Back" background="floating" onPress={onBack} />
-        <DisplayModeSwitch scope="saved" />
-        <View style={styles.tools}>
-          <PairingButton />
-          <IconButton
-            icon={faEllipsis}
-            label="Plan actions"
-            background="floating"
-            onPress={() => setActiveSheet('actions')}
-          />
-        </View>
-        <StreamingIndicator />
-      </StageToolbar>
-      <StageHint scope="saved" />
-      <SavedPlanPanel plan={plan} onOpenNotes={() => setActiveSheet('notes')} />
+      <ModalBackground isCovered={activeSheet !== null}>
+        <ReviewStage
+          scope="saved"
+          label={`Face chart of ${plan.name}`}
+          frames={frames}
+          topInset={toolbarSize?.height}
+        />
+        <StageToolbar onLayout={onToolbarLayout}>
+          <IconButton icon={faChevronLeft} label="Back" background="floating" onPress={onBack} />
+          <DisplayModeSwitch scope="saved" />
+          <View style={styles.tools}>
+            <PairingButton />
+            <IconButton
+              icon={faEllipsis}
+              label="Plan actions"
+              background="floating"
+              onPress={() => setActiveSheet('actions')}
+            />
+          </View>
+          <StreamingIndicator />
+        </StageToolbar>
+        <StageHint scope="saved" />
+        <SavedPlanPanel plan={plan} onOpenNotes={() => setActiveSheet('notes')} />
+      </ModalBackground>
       {activeSheet === 'notes' && <NotesSheet planId={plan.id} onClose={closeSheet} />}
       {activeSheet === 'actions' && (
         <PlanActions planId={plan.id} plan={plan} onClose={closeSheet} onDeleted={onBack} />

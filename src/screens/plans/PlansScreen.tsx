@@ -2,6 +2,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlanActions } from '../../components/planActions/PlanActions';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ModalBackground } from '../../components/sheet/ModalBackground';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
@@ -40,16 +41,20 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactElement 
   );
 
   return (
-    <View style={styles.fill}>
-      <ScreenHeader
-        title="Plans"
-        subtitle={
-          totalCount > 0 ? `${totalCount.toLocaleString('en-GB')} saved on this device` : undefined
-        }
-      />
-      <View style={styles.fill} onLayout={onGridLayout}>
-        {gridSize && <PlanGrid {...gridSize} onOpen={openPlan} onShowActions={setSelectedId} />}
-      </View>
+    <>
+      <ModalBackground isCovered={selectedSummary !== undefined}>
+        <ScreenHeader
+          title="Plans"
+          subtitle={
+            totalCount > 0
+              ? `${totalCount.toLocaleString('en-GB')} saved on this device`
+              : undefined
+          }
+        />
+        <View style={styles.fill} onLayout={onGridLayout}>
+          {gridSize && <PlanGrid {...gridSize} onOpen={openPlan} onShowActions={setSelectedId} />}
+        </View>
+      </ModalBackground>
       {selectedSummary && (
         <PlanActions
           planId={selectedSummary.id}
@@ -58,7 +63,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactElement 
           onClose={() => setSelectedId(null)}
         />
       )}
-    </View>
+    </>
   );
 }
 

@@ -20,6 +20,7 @@ export function FaceViewSettings(): ReactElement {
     >
       <View style={styles.row}>
         <LabelledSlider
+          isStacked
           label="Vertex ID size"
           valueText={`${idSize} pt`}
           value={idSize}
@@ -30,6 +31,7 @@ export function FaceViewSettings(): ReactElement {
       </View>
       <View style={styles.row}>
         <LabelledSlider
+          isStacked
           label="Default overlay opacity"
           valueText={`${opacityPercent}%`}
           value={opacityPercent}

@@ -19,7 +19,7 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElem
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <AppText colour={colours.textSecondary} style={styles.label}>
+      <AppText variant="label" style={styles.label}>
         {label}
       </AppText>
       <View style={[styles.track, value && styles.checkedTrack]}>
