@@ -25,6 +25,8 @@ interface EffectLayerProps {
 
 /** Width of the faint stroke that softens the edge of lip tint, as a share of the face's height. */
 const LIP_EDGE_RATIO = 0.004;
+/** How far a real forehead continues above the mesh, as a share of the face's height. */
+const FOREHEAD_RATIO = 0.14;
 
 /** What the products of `guidance` would do: light, shade and colour, blended into the skin. */
 export const EffectLayer = memo(
@@ -83,7 +85,7 @@ export const EffectLayer = memo(
     return (
       <G testID="effects" transform={PATH_UNIT_TRANSFORM}>
         {gradients}
-        <ClippedGroup path={buildSkinPath(mesh)}>
+        <ClippedGroup path={buildSkinPath(mesh, background === 'camera' ? FOREHEAD_RATIO : 0)}>
           {guidance.filter(item => getLipCoverage(item) === 'none').map(renderSpots)}
         </ClippedGroup>
         {guidance.filter(item => getLipCoverage(item) !== 'none').map(renderLipTint)}

@@ -11,20 +11,21 @@ interface LessonMapLayerProps {
   lesson: Lesson;
 }
 
-/** A lesson's example in map colours. A selection looks as it does while painting. */
+/** A lesson's example in map colours. A selection shows its vertices in place of an arrow. */
 export function LessonMapLayer({
   mesh,
   lesson: { effect, guidance },
 }: LessonMapLayerProps): ReactElement {
-  return effect === 'select' ? (
+  const isSelection = effect === 'select';
+  return (
     <>
-      <WireframeLayer mesh={mesh} />
-      <SelectionLayer mesh={mesh} vertexIds={guidance[0].vertexIds} />
-    </>
-  ) : (
-    <>
+      {isSelection && <WireframeLayer mesh={mesh} isFaded />}
       <PatchLayer mesh={mesh} guidance={guidance} />
-      <ArrowLayer mesh={mesh} guidance={guidance} />
+      {isSelection ? (
+        <SelectionLayer mesh={mesh} vertexIds={guidance[0].vertexIds} />
+      ) : (
+        <ArrowLayer mesh={mesh} guidance={guidance} />
+      )}
     </>
   );
 }

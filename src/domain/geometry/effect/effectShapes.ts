@@ -1,11 +1,12 @@
 import type { Effect, Guidance } from '../../guidance/guidanceSchema';
 import { memoiseByReference } from '../../memoiseByReference';
 import { getRegionVertexIds } from '../../mesh/regionMap';
-import { LOOPS } from '../../mesh/topology';
+import { LANDMARKS, LOOPS } from '../../mesh/topology';
 import type { AffineMatrix } from '../faceChart/chartTypes';
+import { areLipsParted } from '../mouthOpening';
 import { formatLoop } from '../patchPaths';
 import { UNITS_PER_POINT } from '../pathUnits';
-import { measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
+import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
 import { findSilhouetteVertexIds } from '../silhouette';
 import { measureSpread } from './pointSpread';
 import { getVertexClusters } from './vertexClusters';
@@ -29,6 +30,15 @@ const BLEND_DEVIATION_RATIO = 0.028;
 
 const LIP_VERTEX_IDS = new Set(getRegionVertexIds('lips'));
 
+/** The top of the outer loop, which crosses a real forehead below the hairline. */
+const TOP_EDGE_VERTEX_IDS = [...LOOPS.outer.slice(-7), ...LOOPS.outer.slice(0, 8)];
+
+/** Only contour may fade out over hair, so other products are centred below the top edge. */
+const getSpotVertexIds = memoiseByReference(({ effect, vertexIds }: Guidance): number[] => {
+  const lowerIds = vertexIds.filter(vertexId => !TOP_EDGE_VERTEX_IDS.includes(vertexId));
+  return effect === 'recede' || lowerIds.length === 0 ? vertexIds : lowerIds;
+});
+
 export function isProductEffect(effect: Effect): effect is ProductEffect {
   return PRODUCT_EFFECTS.some(productEffect => productEffect === effect);
 }
@@ -48,7 +58,7 @@ export const getLipCoverage = memoiseByReference(
 export function layOutEffectSpots(mesh: ProjectedMesh, item: Guidance): EffectSpot[] {
   const { points, visibility } = mesh;
   const blendVariance = (measureFaceHeight(mesh) * BLEND_DEVIATION_RATIO) ** 2;
-  return getVertexClusters(item.vertexIds).map(vertexIds => {
+  return getVertexClusters(getSpotVertexIds(item)).map(vertexIds => {
     const { x, y, angle, majorVariance, minorVariance } = measureSpread(points, 2, vertexIds);
     const majorDeviation = Math.sqrt(majorVariance + blendVariance);
     const minorDeviation = Math.sqrt(minorVariance + blendVariance);
@@ -79,19 +89,25 @@ function formatLoops(mesh: ProjectedMesh, loops: readonly number[][]): string {
   return loops.map(loop => formatLoop(mesh, loop)).join('');
 }
 
-/** Returns the skin in path units. Its holes wind against the outline, for either fill rule. */
-export function buildSkinPath(mesh: ProjectedMesh): string {
-  return formatLoops(mesh, [
-    findSilhouetteVertexIds(mesh.points),
-    LOOPS.eyeLeft,
-    LOOPS.eyeRight,
-    LOOPS.mouth,
-  ]);
+/**
+ * Returns the skin in path units, with its top edge raised by `foreheadRatio` of the face's height.
+ * Its holes wind against the outline, so either fill rule leaves them clear.
+ */
+export function buildSkinPath(mesh: ProjectedMesh, foreheadRatio: number): string {
+  const top = getVertexPoint(mesh, LANDMARKS.meshTop);
+  const chin = getVertexPoint(mesh, LANDMARKS.menton);
+  const points = mesh.points.slice();
+  for (const vertexId of TOP_EDGE_VERTEX_IDS) {
+    points[vertexId * 2] += (top.x - chin.x) * foreheadRatio;
+    points[vertexId * 2 + 1] += (top.y - chin.y) * foreheadRatio;
+  }
+  const holes = [LOOPS.eyeLeft, LOOPS.eyeRight, LOOPS.mouth];
+  return formatLoops({ ...mesh, points }, [findSilhouetteVertexIds(points), ...holes]);
 }
 
-const LIP_LOOPS = [LOOPS.vermilion, [...LOOPS.mouth].reverse()];
+const PARTED_LIP_LOOPS = [LOOPS.vermilion, [...LOOPS.mouth].reverse()];
 
 /** Returns the lips in path units, without an open mouth. */
 export function buildLipPath(mesh: ProjectedMesh): string {
-  return formatLoops(mesh, LIP_LOOPS);
+  return formatLoops(mesh, areLipsParted(mesh.vertices) ? PARTED_LIP_LOOPS : [LOOPS.vermilion]);
 }

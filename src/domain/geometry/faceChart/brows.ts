@@ -1,3 +1,4 @@
+import { BROW_VERTEX_IDS } from '../../mesh/topology';
 import type { ChartSpace } from './chartSpace';
 import type { ChartGroup } from './chartTypes';
 import {
@@ -7,15 +8,29 @@ import {
   fillOutlines,
   fitSegment,
   interpolateCurves,
+  mapCurve,
   sliceSegment,
   taperSegment,
   type Curve,
 } from './curves';
 
-/** Both edges run from the inner end to the tail. */
-const UPPER_EDGE = [12.5, -42.6, 28, -46.4, 44, -50, 55, -36.4];
-const LOWER_EDGE = [11.5, -38, 28, -40.4, 41, -44.4, 55, -36.4];
+/** Both edges run from the inner end to the tail, about the centre of the brow's vertices. */
+const UPPER_EDGE = [-23.5, -2.9, -8, -6.3, 8, -9.8, 19, 2.9];
+const LOWER_EDGE = [-24.5, 1.7, -8, -0.5, 5, -4.3, 19, 2.9];
 const HAIR_COUNT = 30;
+
+/** Trackers disagree about the slope of a brow, so it is moved whole and stays relaxed. */
+function translateToBrows({ getPosition, scale }: ChartSpace, edge: Curve): Curve[] {
+  return [BROW_VERTEX_IDS.left, BROW_VERTEX_IDS.right].map((vertexIds, side) => {
+    const [centreX, centreY] = [0, 1].map(
+      axis => vertexIds.reduce((sum, id) => sum + getPosition(id)[axis], 0) / vertexIds.length,
+    );
+    return mapCurve(edge, ([x, y]) => [
+      centreX + (side === 0 ? x : -x) * scale,
+      centreY + y * scale,
+    ]);
+  });
+}
 
 /** Hairs stand upright at the inner end and lie flatter towards the tail. */
 function buildHairs(lowerEdge: Curve, upperEdge: Curve): Curve[] {
@@ -34,8 +49,8 @@ function buildHairs(lowerEdge: Curve, upperEdge: Curve): Curve[] {
 }
 
 export function buildBrows(space: ChartSpace): ChartGroup {
-  const upperEdges = space.warpPair(UPPER_EDGE);
-  const lowerEdges = space.warpPair(LOWER_EDGE);
+  const upperEdges = translateToBrows(space, UPPER_EDGE);
+  const lowerEdges = translateToBrows(space, LOWER_EDGE);
   const arches = lowerEdges.map((lowerEdge, side) => {
     const upperEdge = sliceSegment(upperEdges[side], 0.09, 1);
     // The last segment rounds the inner end.

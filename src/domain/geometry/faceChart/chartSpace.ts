@@ -29,6 +29,7 @@ export type SpotDefinition = readonly [
  * millimetres with +y down, and the `warp` functions carry it onto this mesh.
  */
 export interface ChartSpace {
+  vertices: Float32Array;
   silhouette: Curve;
   /** The size of this face relative to the reference face. */
   scale: number;
@@ -46,13 +47,10 @@ const MILLIMETRES_PER_METRE = 1000;
 const ANCHOR_RADIUS = 6;
 /** The light stands a little to the −x side, so shadows there are weaker by this factor. */
 const LIT_SIDE_SHADOW_RATIO = 0.72;
-/** Taubin smoothing: each negative step undoes the shrinkage of the step before it. */
-const SMOOTHING_STEPS = [0.5, 0.5, -1, 0.5, 0.5, -1.2];
+/** Taubin smoothing. The steps sum to the shrinkage of `formatLoop`, so both outlines agree. */
+const SMOOTHING_STEPS = [0.5, 0.5, -1, 0.5, 0.5, -0.7];
 
-/** Trackers disagree about the slope of a brow, so brows follow the eyes and stay relaxed. */
-const FEATURE_VERTEX_IDS = Object.entries(LANDMARKS)
-  .filter(([name, id]) => !name.startsWith('brow') && !LOOPS.outer.includes(id))
-  .map(([, id]) => id);
+const FEATURE_VERTEX_IDS = Object.values(LANDMARKS).filter(id => !LOOPS.outer.includes(id));
 
 function smoothLoop(loop: Position[], weight: number): Position[] {
   return loop.map(([x, y], index) => {
@@ -83,7 +81,10 @@ function projectToFacePlane(vertices: Float32Array): FacePlane {
   return {
     getPosition,
     outline,
-    anchors: [...outline, ...FEATURE_VERTEX_IDS.map(getPosition)],
+    anchors: [
+      ...outline.filter((_, index) => index % 2 === 0),
+      ...FEATURE_VERTEX_IDS.map(getPosition),
+    ],
     width: getPosition(LANDMARKS.zygionLeft)[0] - getPosition(LANDMARKS.zygionRight)[0],
   };
 }
@@ -117,6 +118,7 @@ export function createChartSpace(vertices: Float32Array): ChartSpace {
   const warpPosition = createWarp(anchors, scale);
   const warpCurve = (curve: Curve): Curve => mapCurve(curve, warpPosition);
   return {
+    vertices,
     silhouette: fitSpline([...outline, outline[0]]),
     scale,
     getPosition,

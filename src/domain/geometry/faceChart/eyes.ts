@@ -1,4 +1,5 @@
 import { LANDMARKS, MIRROR_VERTEX_IDS } from '../../mesh/topology';
+import { clampValue } from '../shapes';
 import type { ChartSpace } from './chartSpace';
 import type { ChartGroup, ChartShape, ChartSpot } from './chartTypes';
 import {
@@ -7,6 +8,7 @@ import {
   evaluateSegment,
   fillOutlines,
   fitSegment,
+  interpolateCurves,
   mapCurve,
   offsetCurve,
   sliceSegment,
@@ -18,19 +20,23 @@ import {
 const UPPER_LID_IDS = [LANDMARKS.endocanthionLeft, 1078, 1074, LANDMARKS.exocanthionLeft];
 const LOWER_LID_IDS = [LANDMARKS.endocanthionLeft, 1061, 1064, LANDMARKS.exocanthionLeft];
 
-/** Offsets of a lid's control points. The mesh's hole is narrower than the visible eye. */
+/** Offsets of a lid's control points. A mesh's hole is often narrower than the visible eye. */
 const UPPER_OPENING = [0, 0, 0, -0.7, 0.8, -2, 0, 0];
 const LOWER_OPENING = [0, 0, 0, 0.5, 0, 0.6, 0, 0];
 const LASH_LINE = [-0.2, 0, -0.4, -0.9, 0.2, -1.9, 2, -0.3];
 const CREASE = [-0.2, -1.6, -1, -3.6, 2, -4.4, 2.6, -2.4];
+/** The height that both openings add, and the height per width that they never exceed. */
+const OPENING_HEIGHT = 1.4;
+const RELAXED_ASPECT = 0.355;
 
 const UPPER_LASH = [-0.8, 0, 1, -0.3, 2.6, -0.9, 3.6, -2.8];
 const UPPER_LASH_PARAMETERS = [0.52, 0.59, 0.65, 0.7, 0.75, 0.8, 0.84, 0.88, 0.92, 0.96];
-const IRIS_RADIUS = 6;
+const IRIS_RADIUS_RATIO = 0.232;
 
 interface Eye {
   upperLid: Curve;
   lowerLid: Curve;
+  width: number;
   /** The centre of the iris. */
   x: number;
   y: number;
@@ -41,18 +47,22 @@ interface Eye {
 function locateEye({ getPosition, scale }: ChartSpace, side: number): Eye {
   const orientOffsets = (offsets: Curve): Curve =>
     mapCurve(offsets, ([x, y]) => [x * side * scale, y * scale]);
-  const fitLid = (vertexIds: number[], opening: Curve): Curve =>
-    offsetCurve(
-      fitSegment(vertexIds.map(id => getPosition(side > 0 ? id : MIRROR_VERTEX_IDS[id]))),
-      orientOffsets(opening),
-    );
-  const upperLid = fitLid(UPPER_LID_IDS, UPPER_OPENING);
-  const lowerLid = fitLid(LOWER_LID_IDS, LOWER_OPENING);
+  const [upperEdge, lowerEdge] = [UPPER_LID_IDS, LOWER_LID_IDS].map(vertexIds =>
+    fitSegment(vertexIds.map(id => getPosition(side > 0 ? id : MIRROR_VERTEX_IDS[id]))),
+  );
+  const width = Math.abs(upperEdge[6] - upperEdge[0]);
+  const height = evaluateSegment(lowerEdge, 0.5)[1] - evaluateSegment(upperEdge, 0.5)[1];
+  const openingRatio = clampValue((RELAXED_ASPECT * width - height) / OPENING_HEIGHT, 0, 1);
+  const openLid = (edge: Curve, opening: Curve): Curve =>
+    interpolateCurves(edge, offsetCurve(edge, orientOffsets(opening)), openingRatio);
+  const upperLid = openLid(upperEdge, UPPER_OPENING);
+  const lowerLid = openLid(lowerEdge, LOWER_OPENING);
   return {
     upperLid,
     lowerLid,
+    width,
     x: (upperLid[0] + upperLid[6]) / 2,
-    y: evaluateSegment(upperLid, 0.5)[1] * 0.57 + evaluateSegment(lowerLid, 0.5)[1] * 0.43,
+    y: evaluateSegment(upperLid, 0.5)[1] * 0.6 + evaluateSegment(lowerLid, 0.5)[1] * 0.4,
     orientOffsets,
   };
 }
@@ -70,7 +80,7 @@ function buildLashes({ upperLid, orientOffsets }: Eye): Curve[] {
 
 export function buildEyes(space: ChartSpace): ChartGroup[] {
   const eyes = [locateEye(space, 1), locateEye(space, -1)];
-  const radius = IRIS_RADIUS * space.scale;
+  const radius = (IRIS_RADIUS_RATIO * (eyes[0].width + eyes[1].width)) / 2;
   const fillEyes = (
     paint: ChartShape['paint'],
     opacity: number,

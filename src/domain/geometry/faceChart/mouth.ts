@@ -1,4 +1,5 @@
 import { LANDMARKS, MIRROR_VERTEX_IDS } from '../../mesh/topology';
+import { areLipsParted } from '../mouthOpening';
 import type { ChartSpace } from './chartSpace';
 import type { ChartGroup, ChartMark } from './chartTypes';
 import {
@@ -20,11 +21,9 @@ const UPPER_PARTING_IDS = [24, 691, 690, 689, 688, 687];
 const LOWER_PARTING_IDS = [25, 700, 709, 725, 710, 682];
 const LOWER_BORDER_IDS = [28, 697, 706, 722, 571, 837];
 
-/** Lips that are parted by less than this, in millimetres, show only shadow. */
-const MIN_TEETH_GAP = 2.5;
 const TOOTH_HEIGHT = 7.5;
 const TOOTH_EDGE_OFFSETS = [-19, -14, -7.8, 0, 7.8, 14, 19];
-const PARTING_WIDTH = 0.45;
+const PARTING_WIDTH = 0.55;
 
 function getEdgePositions({ getPosition }: ChartSpace, halfIds: number[]): Position[] {
   const vertexIds = [...halfIds, LANDMARKS.cheilionLeft];
@@ -34,9 +33,6 @@ function getEdgePositions({ getPosition }: ChartSpace, halfIds: number[]): Posit
 
 function buildTeeth(space: ChartSpace, upperParting: Curve): ChartMark[] {
   const [centreX, top] = space.getPosition(LANDMARKS.stomionUpper);
-  if (space.getPosition(LANDMARKS.stomionLower)[1] - top < MIN_TEETH_GAP) {
-    return [];
-  }
   const bitingEdge = mapCurve(upperParting, ([x, y]) => [
     centreX + (x - centreX) * 0.75,
     y + TOOTH_HEIGHT,
@@ -66,7 +62,10 @@ export function buildMouth(space: ChartSpace): ChartGroup {
   const edges = [UPPER_BORDER_IDS, UPPER_PARTING_IDS, LOWER_PARTING_IDS, LOWER_BORDER_IDS].map(
     halfIds => getEdgePositions(space, halfIds),
   );
-  const [upperBorder, upperParting, lowerParting, lowerBorder] = edges.map(fitSpline);
+  const isParted = areLipsParted(space.vertices);
+  const [upperBorder, upperEdge, lowerEdge, lowerBorder] = edges.map(fitSpline);
+  const upperParting = interpolateCurves(upperEdge, lowerEdge, isParted ? 0 : 0.46);
+  const lowerParting = interpolateCurves(lowerEdge, upperEdge, isParted ? 0 : 0.46);
   const partingShadow = mapCurve(upperParting, ([x, y]) => [x, y - PARTING_WIDTH]);
   const [centreX, top] = space.getPosition(LANDMARKS.stomionLower);
   const height = space.getPosition(LANDMARKS.labialeInferius)[1] - top;
@@ -77,7 +76,7 @@ export function buildMouth(space: ChartSpace): ChartGroup {
         [encloseCurves(partingShadow, interpolateCurves(lowerParting, lowerBorder, 0.2))],
         'mouth',
       ),
-      ...buildTeeth(space, upperParting),
+      ...(isParted ? buildTeeth(space, upperParting) : []),
       fillOutlines([encloseCurves(lowerParting, lowerBorder)], 'lowerLip'),
       fillOutlines([encloseCurves(upperBorder, upperParting)], 'upperLip'),
       {

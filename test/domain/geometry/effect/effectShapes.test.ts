@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { mat2d, mat4, vec2 } from 'gl-matrix';
 import {
+  buildLipPath,
   getLipCoverage,
   layOutEffectSpots,
 } from '../../../../src/domain/geometry/effect/effectShapes';
@@ -91,4 +92,13 @@ test('getLipCoverage confines a tint to the lips only when it lies on them', () 
   expect(getLipCoverage({ ...lipItem, vertexIds: [26, 27] })).toBe('partial');
   expect(getLipCoverage({ ...lipItem, vertexIds: [LANDMARKS.cheekApexLeft] })).toBe('none');
   expect(getLipCoverage({ ...lipItem, effect: 'advance' })).toBe('none');
+});
+
+test.each([
+  [0.003, 1],
+  [0.008, 2],
+])('buildLipPath with a gap of %f m has %i loops', (gapMetres, expectedLoopCount) => {
+  const vertices = REFERENCE_VERTICES.slice();
+  vertices[LANDMARKS.stomionLower * 3 + 1] -= gapMetres;
+  expect(buildLipPath({ ...FRONTAL_MESH, vertices }).match(/M/g)).toHaveLength(expectedLoopCount);
 });

@@ -43,7 +43,7 @@ test('getFaceChart draws teeth only in an open mouth', () => {
   const countEnamelMarks = (vertices: Float32Array) =>
     listMarks(vertices).filter(mark => mark.paint === 'enamel').length;
   const openVertices = REFERENCE_VERTICES.slice();
-  openVertices[LANDMARKS.stomionLower * 3 + 1] -= 0.005;
+  openVertices[LANDMARKS.stomionLower * 3 + 1] -= 0.008;
   expect(countEnamelMarks(openVertices)).toBe(countEnamelMarks(REFERENCE_VERTICES) + 1);
 });
 
