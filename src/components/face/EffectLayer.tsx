@@ -23,7 +23,7 @@ interface EffectLayerProps {
   background: EffectBackground;
 }
 
-/** Width of the faint stroke that softens the edge of lip tint, as a share of the face's height. */
+/** Width of the faint stroke that softens tint on real lips, as a share of the face's height. */
 const LIP_EDGE_RATIO = 0.004;
 /** How far a real forehead continues above the mesh, as a share of the face's height. */
 const FOREHEAD_RATIO = 0.14;
@@ -32,6 +32,7 @@ const FOREHEAD_RATIO = 0.14;
 export const EffectLayer = memo(
   ({ mesh, guidance, skinTone, background }: EffectLayerProps): ReactElement => {
     const idPrefix = useId();
+    const isCamera = background === 'camera';
     const palette = useMemo(
       () => createEffectPalette(skinTone, background),
       [skinTone, background],
@@ -75,7 +76,7 @@ export const EffectLayer = memo(
           d={buildLipPath(mesh)}
           fill={lipColour}
           fillOpacity={lipOpacity}
-          stroke={lipColour}
+          stroke={isCamera ? lipColour : 'none'}
           strokeOpacity={lipOpacity / 3}
           strokeWidth={measureFaceHeight(mesh) * LIP_EDGE_RATIO * UNITS_PER_POINT}
           strokeLinejoin="round"
@@ -85,7 +86,7 @@ export const EffectLayer = memo(
     return (
       <G testID="effects" transform={PATH_UNIT_TRANSFORM}>
         {gradients}
-        <ClippedGroup path={buildSkinPath(mesh, background === 'camera' ? FOREHEAD_RATIO : 0)}>
+        <ClippedGroup path={buildSkinPath(mesh, isCamera ? FOREHEAD_RATIO : 0)}>
           {guidance.filter(item => getLipCoverage(item) === 'none').map(renderSpots)}
         </ClippedGroup>
         {guidance.filter(item => getLipCoverage(item) !== 'none').map(renderLipTint)}
