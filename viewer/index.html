@@ -93,15 +93,13 @@
           <p id="status-message" class="secondary"></p>
         </section>
 
-        <section id="plan" hidden>
+        <section id="plan" class="sheet-body" hidden>
           <header>
             <h1 id="plan-title" class="heading" tabindex="-1"></h1>
             <p id="plan-summary" class="caption secondary"></p>
           </header>
-          <div class="sheet-body">
-            <ol id="plan-rows"></ol>
-            <div id="legend"></div>
-          </div>
+          <ol id="plan-rows"></ol>
+          <div id="legend"></div>
         </section>
 
         <footer id="actions" hidden>

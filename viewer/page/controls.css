@@ -124,7 +124,7 @@ input {
   background: var(--colour-card);
   font: var(--font-body);
   text-align: left;
-  scroll-margin: 8px;
+  scroll-margin: 4px 0 16px;
 
   &[aria-pressed='true'] {
     border-color: var(--colour-textSecondary);

@@ -33,6 +33,9 @@ canvas {
   outline-offset: -4px;
   cursor: grab;
 }
+[data-status='idle']:has(#scene[hidden]) .chip {
+  display: none;
+}
 #scanner {
   background: var(--colour-screen);
 }
@@ -65,12 +68,15 @@ canvas {
 #orbit-hint {
   position: absolute;
   inset: auto 0 var(--size-screenMargin);
-  text-align: center;
+  width: fit-content;
+  margin: auto;
+  padding: 6px 12px;
+  border-radius: var(--radius-round);
+  background: var(--colour-floating);
   pointer-events: none;
 }
 
 .sheet,
-#plan,
 .sheet-body,
 .message,
 #legend,
@@ -79,13 +85,12 @@ form {
   display: flex;
   flex-direction: column;
 }
-.sheet,
-#plan {
-  min-height: 0;
-}
 .sheet {
+  position: relative;
+  min-height: 0;
   border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
   background: var(--colour-sheet);
+  box-shadow: 0 0 0 1px var(--colour-divider);
 }
 .sheet-body {
   flex: auto;
@@ -121,22 +126,18 @@ form {
   gap: 12px;
 }
 #plan {
-  flex: auto;
-
-  header {
-    padding: 16px 20px 8px;
-  }
-  .sheet-body {
-    padding: 4px var(--size-screenMargin) 12px;
-  }
+  gap: 12px;
+  padding: var(--size-screenMargin);
+  mask: linear-gradient(to top, transparent, currentColor var(--size-screenMargin));
 }
 #plan-rows,
 #legend {
   gap: 8px;
   list-style: none;
 }
+#plan header,
 #legend {
-  padding: 4px;
+  padding-inline: 4px;
 }
 #actions {
   display: flex;

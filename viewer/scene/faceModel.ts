@@ -8,10 +8,12 @@ import { REFERENCE_VERTICES } from '../../src/domain/mesh/referenceFace';
 import { LANDMARKS } from '../../src/domain/mesh/topology';
 import { createFaceContent, type FaceContent } from '../faceContent';
 import { skipRepeatedCalls } from '../skipRepeatedCalls';
-import { createAnnotations } from './annotations';
+import { createBadges } from './badges';
 import { createFaceSurface } from './faceSurface';
 import { createFaceTexture } from './faceTexture';
+import { createGuides } from './guides';
 import { createLayoutView, type Viewpoint } from './layoutView';
+import { createVertexIds } from './vertexIds';
 
 export interface FaceModel {
   /** Life size, centred on the origin and facing +z. It carries its own lights. */
@@ -48,7 +50,10 @@ function getWireframeOpacity(content: FaceContent): number {
 export function createFaceModel(): FaceModel {
   const { texture, drawMarks } = createFaceTexture();
   const surface = createFaceSurface(texture);
-  const annotations = createAnnotations();
+  const annotations = [createGuides(), createVertexIds(), createBadges()];
+  annotations.forEach((annotation, index) => {
+    annotation.object.renderOrder = index + 1;
+  });
   const keyLight = new DirectionalLight(viewerColours.keyLight, 2);
   keyLight.position.set(-0.25, 0.35, 0.9);
   keyLight.target = surface.object;

@@ -1,9 +1,10 @@
-import { MathUtils, Matrix4, PerspectiveCamera, Vector3 } from 'three';
+import { MathUtils, Matrix4, PerspectiveCamera, Vector3, type Group } from 'three';
 import { projectMesh, type ProjectedMesh } from '../../src/domain/geometry/projectedMesh';
 import type { Point } from '../../src/domain/geometry/shapes';
 import { IDENTITY_VIEWPORT } from '../../src/domain/geometry/viewport';
 import type { Vector3 as Position } from '../../src/domain/mesh/meshFrame';
 import { VERTEX_COUNT } from '../../src/domain/mesh/topology';
+import type { FaceContent } from '../faceContent';
 
 /** Where the face is seen from, in face space. */
 export interface Viewpoint {
@@ -20,6 +21,12 @@ export interface LayoutView {
   mesh: ProjectedMesh;
   /** Returns the face-space position that appears at `point` and has the depth of `anchor`. */
   unprojectPoint(point: Point, anchor: Position): Vector3;
+}
+
+/** Marks that keep their apparent size, and so are laid out again when the viewpoint moves. */
+export interface Annotation {
+  object: Group;
+  update(view: LayoutView, content: FaceContent): void;
 }
 
 export function createLayoutView(vertices: Float32Array, viewpoint: Viewpoint): LayoutView {

@@ -10,6 +10,14 @@ interface Sprite extends Point {
   anchor: Vector3;
 }
 
+interface SpriteBatchOptions {
+  /** In points. */
+  cell: Size;
+  cellCount: number;
+  /** Defaults to `cellCount`. */
+  spriteCapacity?: number;
+}
+
 interface SpriteBatch {
   object: Mesh<BufferGeometry, MeshBasicMaterial>;
   /** Redraws the atlas, one cell for each of `values`. The origin is the centre of the cell. */
@@ -20,6 +28,8 @@ interface SpriteBatch {
   placeSprites(view: LayoutView, sprites: readonly Sprite[], scale?: number): void;
 }
 
+const PIXELS_PER_POINT = 3;
+
 /** Counter-clockwise from the bottom left, in cells, with +y down. */
 const CORNERS = [
   [-0.5, 0.5],
@@ -28,24 +38,21 @@ const CORNERS = [
   [-0.5, -0.5],
 ];
 
-/** Up to `capacity` labels that face the viewpoint: one atlas, fixed buffers and one draw call. */
-export function createSpriteBatch(
-  capacity: number,
-  cell: Size,
-  pixelsPerPoint: number,
-): SpriteBatch {
-  const columnCount = Math.ceil(Math.sqrt((capacity * cell.height) / cell.width));
-  const rowCount = Math.ceil(capacity / columnCount);
+/** Labels that face the viewpoint: one atlas, fixed buffers and one draw call. */
+export function createSpriteBatch(options: SpriteBatchOptions): SpriteBatch {
+  const { cell, cellCount, spriteCapacity = cellCount } = options;
+  const columnCount = Math.ceil(Math.sqrt((cellCount * cell.height) / cell.width));
+  const rowCount = Math.ceil(cellCount / columnCount);
   const getCellCentre = (cellIndex: number): Point => ({
     x: (cellIndex % columnCount) + 0.5,
     y: Math.floor(cellIndex / columnCount) + 0.5,
   });
   const atlas = createDrawableTexture(
     { width: columnCount * cell.width, height: rowCount * cell.height },
-    pixelsPerPoint,
+    PIXELS_PER_POINT,
   );
   const [positions, uvs] = [3, 2].map(itemSize =>
-    new BufferAttribute(new Float32Array(capacity * 4 * itemSize), itemSize).setUsage(
+    new BufferAttribute(new Float32Array(spriteCapacity * 4 * itemSize), itemSize).setUsage(
       DynamicDrawUsage,
     ),
   );
@@ -53,7 +60,7 @@ export function createSpriteBatch(
     .setAttribute('position', positions)
     .setAttribute('uv', uvs)
     .setIndex(
-      Array.from({ length: capacity }, (_, index) =>
+      Array.from({ length: spriteCapacity }, (_, index) =>
         [0, 1, 2, 0, 2, 3].map(corner => index * 4 + corner),
       ).flat(),
     );

@@ -13,7 +13,7 @@ export interface PanelHit {
   target: PanelTarget | undefined;
 }
 
-export interface Panel {
+interface Panel {
   object: Mesh;
   /** Redraws the texture only when the message, the plan or the selection has changed. */
   update(snapshot: ViewerSnapshot): void;
