@@ -10,13 +10,23 @@ import { AppText } from './AppText';
 import { Swatch } from './Swatch';
 import { Touchable } from './Touchable';
 
+interface SkinTonePickerProps {
+  /** Styles the label like the title of a setting. */
+  isProminent?: boolean;
+}
+
 /** Shows and changes `Settings.skinTone`. */
-export function SkinTonePicker(): ReactElement {
+export function SkinTonePicker({ isProminent }: SkinTonePickerProps): ReactElement {
   const dispatch = useStoreDispatch();
   const selectedTone = useStoreSelector(state => selectSettings(state).skinTone);
   return (
     <View style={styles.row}>
-      <AppText colour={colours.textSecondary}>Skin tone</AppText>
+      <AppText
+        variant={isProminent ? 'subheading' : 'body'}
+        colour={isProminent ? colours.text : colours.textSecondary}
+      >
+        Skin tone
+      </AppText>
       <View role="radiogroup" aria-label="Skin tone" style={styles.swatches}>
         {SKIN_TONES.map(skinTone => (
           <Touchable

@@ -46,6 +46,10 @@ export function ReviewStage({
   const paintedVertexIds = useStoreSelector(state =>
     paintHandlers ? selectPaintSelection(state) : NO_VERTEX_IDS,
   );
+  // Labels would take most of each frame of a wide stroke, so they wait for its end.
+  const labelledVertexIds = useStoreSelector(state => state.paint.isStrokeOpen)
+    ? NO_VERTEX_IDS
+    : paintedVertexIds;
   const sweepCount = useStoreSelector(state =>
     scope === 'live' ? state.draft.autoCorrectCount : 0,
   );
@@ -116,11 +120,11 @@ export function ReviewStage({
           )}
           {viewState.showAxis && <AxisLayer mesh={mesh} />}
           {measuredSegments.length > 0 && <SegmentLayer mesh={mesh} segments={measuredSegments} />}
-          {(showIds || paintedVertexIds.length > 0) && (
+          {(showIds || labelledVertexIds.length > 0) && (
             <VertexIdLayer
               mesh={mesh}
               fontSize={idSize}
-              selectedVertexIds={paintedVertexIds}
+              selectedVertexIds={labelledVertexIds}
               showAll={showIds}
             />
           )}
