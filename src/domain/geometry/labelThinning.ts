@@ -1,4 +1,5 @@
 import { MIDLINE_VERTEX_IDS, MIRROR_VERTEX_IDS, VERTEX_COUNT } from '../mesh/topology';
+import { DIGIT_HEIGHT, measureNumberWidth } from './digitPaths';
 import { measureFaceHeight, type ProjectedMesh } from './projectedMesh';
 import { clampValue } from './shapes';
 import { getSelectionDiameter } from './vertexMarkers';
@@ -17,16 +18,11 @@ export interface VertexLabel {
   /** From the vertex to the centre of its label, in points. */
   offsetX: number;
   offsetY: number;
+  width: number;
 }
 
-/** Metrics of Inter SemiBold, in em. `DIGIT_WIDTHS` is indexed by digit. */
-export const DIGIT_WIDTHS = [0.66, 0.42, 0.62, 0.64, 0.67, 0.61, 0.64, 0.58, 0.64, 0.64];
-export const DIGIT_HEIGHT = 0.73;
-
 /** By vertex ID, in em. */
-export const LABEL_WIDTHS = Array.from({ length: VERTEX_COUNT }, (_, vertexId) =>
-  [...String(vertexId)].reduce((width, digit) => width + DIGIT_WIDTHS[Number(digit)], 0),
-);
+const LABEL_WIDTHS = Array.from({ length: VERTEX_COUNT }, (_, id) => measureNumberWidth(id));
 const MAX_LABEL_WIDTH = Math.max(...LABEL_WIDTHS);
 
 /** The midline and then mirrored pairs, so that a frontal face is labelled symmetrically. */
@@ -40,11 +36,11 @@ const PRIORITY_ORDER = [
 /** Directions from a vertex to its label, in order of preference. */
 const DIRECTIONS_X = [0, 0, 1, -1, 1, -1, 1, -1];
 const DIRECTIONS_Y = [-1, 1, 0, 0, -1, -1, 1, 1];
-const VERTEX_CLEARANCE = 1.6;
+const VERTEX_CLEARANCE = 2;
 
 /** The gap between labels, in em. A wide one keeps a small face visible under its labels. */
 const MAX_GAP = 1.3;
-const MIN_GAP = 0.3;
+const MIN_GAP = 0.4;
 /** From this face height, in points, labels use `MIN_GAP` and every direction. */
 const FULL_DETAIL_FACE_HEIGHT = 1100;
 /** A label that is already shown needs only this share of the gap, which prevents flicker. */
@@ -125,7 +121,7 @@ export function thinLabels(
     if (gap === undefined || !grid.hasCollision(x, y, width, gap)) {
       grid.insertBox(x, y, width);
       isLabelled[vertexId] = 1;
-      labels.push({ vertexId, offsetX, offsetY });
+      labels.push({ vertexId, offsetX, offsetY, width });
     }
   }
 
