@@ -14,7 +14,7 @@ import { extendStroke, revertLastEdit, selectPaintedItemId } from './slices/pain
 import { updateDisplay } from './slices/reviewSlice';
 import { showToast } from './slices/shellSlice';
 
-const LIMIT_MESSAGE = `A plan holds up to ${MAX_MANUAL_COUNT} painted items – remove one in the panel first. Your selection is kept in Paint.`;
+const LIMIT_MESSAGE = `A plan holds up to ${MAX_MANUAL_COUNT} painted items – remove one in the panel. Your selection is kept.`;
 
 /** Adds the brush's area round `touchedVertexIds` to the current stroke. */
 export function applyBrush(touchedVertexIds: readonly number[]): StoreThunk {

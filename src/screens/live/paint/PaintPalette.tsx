@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Swatch } from '../../../components/Swatch';
 import { Touchable } from '../../../components/Touchable';
-import { colours, legendColours } from '../../../config/theme';
+import { COMPACT_FONT_SCALE, legendColours } from '../../../config/theme';
 import { PAINT_OPTIONS } from '../../../domain/guidance/manualGuidance';
 import { LEGEND } from '../../../domain/guidance/phrases';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
@@ -27,7 +27,11 @@ export function PaintPalette(): ReactElement {
           style={styles.swatch}
         >
           <Swatch colour={legendColours[colour]} isSelected={hasSelection && colour === 'cyan'} />
-          <AppText variant="caption" colour={colours.textSecondary} style={styles.caption}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.caption}
+          >
             {shortLabel}
           </AppText>
         </Touchable>

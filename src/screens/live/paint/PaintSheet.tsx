@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { LabelledSlider } from '../../../components/LabelledSlider';
+import { ColourLegend } from '../../../components/panel/ColourLegend';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { SheetFooter } from '../../../components/sheet/SheetFooter';
+import { useSheetHost } from '../../../components/sheet/SheetHost';
 import { SheetScrollView } from '../../../components/sheet/SheetScrollView';
 import { MAX_BRUSH_RADIUS, MIN_BRUSH_RADIUS } from '../../../domain/mesh/brush';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
@@ -25,6 +27,7 @@ export function PaintSheet({ onClose }: PaintSheetProps): ReactElement {
   const dispatch = useStoreDispatch();
   const hasSelection = useStoreSelector(selectHasSelection);
   const brushRadius = useStoreSelector(state => state.paint.brushRadius);
+  const { isSidePanel } = useSheetHost();
 
   const dismissSheet = (): void => {
     if (hasSelection) {
@@ -46,6 +49,7 @@ export function PaintSheet({ onClose }: PaintSheetProps): ReactElement {
           maximum={MAX_BRUSH_RADIUS}
           onChange={radius => dispatch(setBrushRadius(radius))}
         />
+        {isSidePanel && <ColourLegend />}
       </SheetScrollView>
       <SheetFooter>
         <Button

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { LiveRegion } from '../../../components/LiveRegion';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { sizes } from '../../../config/theme';
+import { COMPACT_FONT_SCALE, sizes } from '../../../config/theme';
 import type { Guidance } from '../../../domain/guidance/guidanceSchema';
 import { PAINT_OPTIONS, type PaintOption } from '../../../domain/guidance/manualGuidance';
 import { getEffectName, getProductName, getRegionName } from '../../../domain/guidance/phrases';
@@ -40,7 +40,9 @@ export function PaintStatus(): ReactElement {
     state.draft.manualItems.find(({ id }) => id === selectPaintedItemId(state)),
   );
   const options = PAINT_OPTIONS.filter(option => option.colour === item?.colour);
-  const hint = hasSelection ? 'Choose a colour for the selection' : 'Tap or drag on the face';
+  const hint = hasSelection
+    ? 'Choose a colour for the selection'
+    : 'Tap or drag on the face to select';
   const message = item
     ? `Added: ${getRegionName(item.region)} · ${getEffectName(item.effect)}`
     : hint;
@@ -50,7 +52,11 @@ export function PaintStatus(): ReactElement {
         <OptionSwitch item={item} options={options} />
       ) : (
         <LiveRegion announcement={message}>
-          <AppText variant="subheading" style={styles.message}>
+          <AppText
+            variant="label"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            style={styles.message}
+          >
             {message}
           </AppText>
         </LiveRegion>

@@ -8,7 +8,8 @@ import { applyBrush } from '../../../store/paintThunks';
 import { endStroke, toggleVertex } from '../../../store/slices/paintSlice';
 
 function createPaintHandlers(dispatch: StoreDispatch): StageHandlers {
-  let previousPoint: Point;
+  /** Null between strokes. */
+  let previousPoint: Point | null = null;
   return {
     onTap(point, mesh) {
       const vertexId = findNearestVertex(mesh, point);
@@ -21,10 +22,15 @@ function createPaintHandlers(dispatch: StoreDispatch): StageHandlers {
         previousPoint = point;
       },
       onMove(point, mesh) {
-        dispatch(applyBrush(findVerticesAlongSegment(mesh, previousPoint, point)));
-        previousPoint = point;
+        if (previousPoint) {
+          dispatch(applyBrush(findVerticesAlongSegment(mesh, previousPoint, point)));
+          previousPoint = point;
+        }
       },
-      onEnd: isCancelled => dispatch(endStroke({ isCancelled })),
+      onEnd(isCancelled) {
+        previousPoint = null;
+        dispatch(endStroke({ isCancelled }));
+      },
     },
   };
 }
