@@ -38,7 +38,7 @@ interface ResolvedPoints {
 }
 
 /** In face widths. */
-const DOT_RADIUS = 0.004;
+const DOT_RADIUS = 0.002;
 /** How far the axis continues past each end of the midline, as a fraction of its length. */
 const AXIS_OVERHANG = 0.08;
 

@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../mesh/meshFrame';
 
-const SPAN_SAMPLE_COUNT = 5;
-const DOT_SIDE_COUNT = 8;
+const SPAN_SAMPLE_COUNT = 4;
+const DOT_SIDE_COUNT = 6;
 
 const DOT_DIRECTIONS = Array.from({ length: DOT_SIDE_COUNT + 1 }, (_, index) => {
   const angle = (2 * Math.PI * index) / DOT_SIDE_COUNT;

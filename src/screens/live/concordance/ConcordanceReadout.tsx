@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { SheetScrollView } from '../../../components/sheet/SheetScrollView';
 import { colours } from '../../../config/theme';
 import type { RatioDef } from '../../../domain/guidance/guidanceSchema';
 import { NOTICES } from '../../../domain/guidance/phrases';
@@ -33,7 +32,7 @@ export function ConcordanceReadout({
 }: ConcordanceReadoutProps): ReactElement {
   const vertices = useSampledVertices(frames);
   return (
-    <SheetScrollView key={mode}>
+    <>
       {mode === 'ratios' ? (
         <RatioList ratioDefs={ratioDefs} vertices={vertices} />
       ) : (
@@ -42,7 +41,7 @@ export function ConcordanceReadout({
       <AppText variant="caption" colour={colours.textSecondary} style={styles.note}>
         {NOTES[mode]}
       </AppText>
-    </SheetScrollView>
+    </>
   );
 }
 

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheet/Sheet';
 import { SheetHeader } from '../../../components/sheet/SheetHeader';
-import { sizes } from '../../../config/theme';
+import { SheetScrollView } from '../../../components/sheet/SheetScrollView';
 import { RATIO_DEFS } from '../../../domain/measurement/ratios';
 import type { TrackedFrame } from '../../../domain/mesh/meshFrame';
 import type { Observable } from '../../../domain/observable';
@@ -65,34 +65,29 @@ export function ConcordanceSheet({ frames, onClose }: ConcordanceSheetProps): Re
         />
       }
     >
-      <View style={styles.controls}>
-        <SegmentedControl
-          label="Measurement"
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={setMode}
-        />
-        {mode === 'ratios' && (
-          <Button
-            label="Choose"
-            accessibilityLabel="Choose ratios"
-            icon={faListCheck}
-            onPress={() => setChoosing(true)}
+      <SheetScrollView>
+        <View style={styles.controls}>
+          <SegmentedControl
+            label="Measurement"
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={setMode}
           />
-        )}
-      </View>
-      <ConcordanceReadout frames={frames} mode={mode} ratioDefs={ratioDefs} />
+          {mode === 'ratios' && (
+            <Button
+              label="Choose"
+              accessibilityLabel="Choose ratios"
+              icon={faListCheck}
+              onPress={() => setChoosing(true)}
+            />
+          )}
+        </View>
+        <ConcordanceReadout frames={frames} mode={mode} ratioDefs={ratioDefs} />
+      </SheetScrollView>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingHorizontal: sizes.screenMargin,
-    paddingBottom: 8,
-  },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
 });

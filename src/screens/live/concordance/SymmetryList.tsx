@@ -13,22 +13,19 @@ interface SymmetryListProps {
 }
 
 const MIDLINE_SEGMENTS: Segment[] = [[LANDMARKS.meshTop, LANDMARKS.menton]];
-/** Above this text scale a name and its figure need the full width. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
+/** At the default text size, in points. Where two cells do not fit, the grid has one column. */
+const MIN_CELL_WIDTH = 160;
+/** Keeps one cell within the narrowest phone. */
+const MAX_CELL_SCALE = 1.75;
 
 /** The difference within each mirrored pair. There is no total and no grade. */
 export function SymmetryList({ vertices }: SymmetryListProps): ReactElement {
   useMeasuredSegments('live', MIDLINE_SEGMENTS);
-  const isSingleColumn = PixelRatio.getFontScale() > MAX_TWO_COLUMN_FONT_SCALE;
+  const minWidth = MIN_CELL_WIDTH * Math.min(PixelRatio.getFontScale(), MAX_CELL_SCALE);
   return (
     <View role="list" aria-label="Difference between the two sides" style={styles.grid}>
       {readSymmetry(vertices).map(({ name, differenceText }) => (
-        <View
-          key={name}
-          accessible
-          role="listitem"
-          style={[styles.cell, isSingleColumn && styles.wideCell]}
-        >
+        <View key={name} accessible role="listitem" style={[styles.cell, { minWidth }]}>
           <AppText variant="label" style={styles.name}>
             {name}
           </AppText>
@@ -53,7 +50,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colours.card,
   },
-  wideCell: { flexBasis: '100%' },
   name: { flex: 1 },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -13,12 +13,11 @@ interface OverlayOptionProps {
   name: string;
   isSelected: boolean;
   columnCount: number;
+  previewSize: number;
 }
 
-const PREVIEW_SIZE = 76;
-
 export const OverlayOption = memo(
-  ({ overlayId, name, isSelected, columnCount }: OverlayOptionProps): ReactElement => {
+  ({ overlayId, name, isSelected, columnCount, previewSize }: OverlayOptionProps): ReactElement => {
     const dispatch = useStoreDispatch();
     return (
       <Touchable
@@ -28,7 +27,7 @@ export const OverlayOption = memo(
         style={[styles.option, { width: `${Math.floor(100 / columnCount)}%` }]}
       >
         <View aria-hidden style={[styles.preview, isSelected && styles.selectedPreview]}>
-          <OverlayPreview overlayId={overlayId} size={PREVIEW_SIZE} />
+          <OverlayPreview overlayId={overlayId} size={previewSize} />
         </View>
         <AppText
           variant="captionStrong"

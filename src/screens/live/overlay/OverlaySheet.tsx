@@ -20,9 +20,10 @@ interface OverlaySheetProps {
 }
 
 const OPTIONS = [{ id: null, name: 'None' }, ...OVERLAYS];
-/** At the default text size, in points. */
-const MIN_COLUMN_WIDTH = 82;
-/** In a lower host the whole grid would hide the face, so it scrolls. */
+/** Sizes in points. */
+const PREVIEW_SIZES = { phone: 76, tablet: 94 };
+const MIN_PREVIEW_SPACING = 6;
+/** In a shorter host the whole grid would hide the face, so it scrolls. */
 const MIN_FITTED_HOST_HEIGHT = 720;
 
 /** The overlay picker, with the opacity slider of the active overlay. */
@@ -31,7 +32,9 @@ export function OverlaySheet({ onClose }: OverlaySheetProps): ReactElement {
   const { overlayId, viewState } = useStoreSelector(state => selectReviewContent(state, 'live'));
   const host = useSheetHost();
   const gridWidth = (useSheetOcclusion()?.right || host.width) - sizes.screenMargin * 2;
-  const columnWidth = MIN_COLUMN_WIDTH * Math.max(PixelRatio.getFontScale(), 1);
+  const isTablet = Math.min(host.width, host.height) > sizes.readableWidth;
+  const previewSize = PREVIEW_SIZES[isTablet ? 'tablet' : 'phone'];
+  const columnWidth = (previewSize + MIN_PREVIEW_SPACING) * Math.max(PixelRatio.getFontScale(), 1);
   const columnCount = clampValue(Math.floor(gridWidth / columnWidth), 2, OPTIONS.length);
   const overlay = findOverlay(overlayId);
   const opacityPercent = Math.round(viewState.overlayOpacity * 100);
@@ -58,6 +61,7 @@ export function OverlaySheet({ onClose }: OverlaySheetProps): ReactElement {
               name={name}
               isSelected={id === (overlay?.id ?? null)}
               columnCount={columnCount}
+              previewSize={previewSize}
             />
           ))}
         </View>
