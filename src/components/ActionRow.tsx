@@ -25,7 +25,7 @@ export function ActionRow({
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <Icon icon={icon} size={20} colour={colour} />
-      <AppText variant="label" colour={colour} style={styles.label}>
+      <AppText variant="subheading" colour={colour} style={styles.label}>
         {label}
       </AppText>
       {variant === 'navigation' && (

@@ -9,11 +9,7 @@ interface ModalBackgroundProps {
 /** The content under a `ModalSheet`. TalkBack knows no modal views, so it is hidden while covered. */
 export function ModalBackground({ isCovered, children }: ModalBackgroundProps): ReactElement {
   return (
-    <View
-      collapsable={false}
-      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-      style={styles.background}
-    >
+    <View collapsable={false} aria-hidden={isCovered} style={styles.background}>
       {children}
     </View>
   );

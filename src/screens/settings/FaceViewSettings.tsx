@@ -18,7 +18,7 @@ export function FaceViewSettings(): ReactElement {
       title="Face view"
       footnote="Skin tone sets the shade advice and the illustrated face. It is never read from the camera."
     >
-      <View style={styles.row}>
+      <View style={styles.sliderRow}>
         <LabelledSlider
           isStacked
           label="Vertex ID size"
@@ -29,7 +29,7 @@ export function FaceViewSettings(): ReactElement {
           onChange={value => dispatch(updateSettings({ idSize: value }))}
         />
       </View>
-      <View style={styles.row}>
+      <View style={styles.sliderRow}>
         <LabelledSlider
           isStacked
           label="Default overlay opacity"
@@ -49,7 +49,7 @@ export function FaceViewSettings(): ReactElement {
         />
       </View>
       <View style={styles.row}>
-        <SkinTonePicker />
+        <SkinTonePicker isProminent />
       </View>
     </RowGroup>
   );
@@ -57,4 +57,5 @@ export function FaceViewSettings(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 8 },
+  sliderRow: { paddingTop: 16, paddingBottom: 4 },
 });

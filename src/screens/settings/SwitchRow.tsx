@@ -19,7 +19,7 @@ export function SwitchRow({ label, value, onChange }: SwitchRowProps): ReactElem
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      <AppText variant="label" style={styles.label}>
+      <AppText variant="subheading" style={styles.label}>
         {label}
       </AppText>
       <View style={[styles.track, value && styles.checkedTrack]}>
