@@ -46,6 +46,7 @@ export function useStageGestures({
   stroke,
 }: StageGestureOptions): ReturnType<typeof useSimultaneousGestures> {
   const strokeOrigin = useRef<Point>({ x: 0, y: 0 });
+  const isMultiTouch = useRef(false);
   const reportPoint = (handler: PointHandler | undefined, { x, y }: Point): void => {
     const mesh = getMesh();
     if (mesh) {
@@ -85,7 +86,11 @@ export function useStageGestures({
       enabled: Boolean(onTap),
       maxDistance: TOUCH_SLOP,
       maxDuration: onHoldChange ? HOLD_DURATION_MS : UNLIMITED,
-      onActivate: event => reportPoint(onTap, event),
+      // The tap gesture has no `maxPointers` option.
+      onTouchesDown: ({ numberOfTouches }) => {
+        isMultiTouch.current = numberOfTouches > 1;
+      },
+      onActivate: event => reportPoint(isMultiTouch.current ? undefined : onTap, event),
     }),
     useTapGesture({
       enabled: !stroke,
