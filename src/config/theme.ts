@@ -11,6 +11,8 @@ export const colours = {
   track: 'rgba(255, 255, 255, 0.24)',
   /** Background of a control over the camera; keeps 4.5:1 text contrast on a white picture. */
   floating: 'rgba(22, 22, 22, 0.84)',
+  /** Dims the screen behind a modal sheet. */
+  scrim: 'rgba(0, 0, 0, 0.6)',
   transparent: 'transparent',
   text: '#FFFFFF',
   textSecondary: 'rgba(255, 255, 255, 0.68)',
@@ -28,6 +30,8 @@ export const colours = {
   /** Radial backdrop behind a face chart. */
   stageCentre: '#4A3847',
   stageEdge: '#1E1A22',
+  thumbnail: '#221C22',
+  thumbnailOutline: '#FF8FB8',
 } as const;
 
 export const legendColours: Record<LegendColour, string> = {

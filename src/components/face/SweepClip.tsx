@@ -1,5 +1,4 @@
-import { useId, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ClipPath, Defs, G, Rect } from 'react-native-svg';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { durationsMs } from '../../config/theme';
 import {
   getVertexPoint,
@@ -9,6 +8,7 @@ import {
 import { LANDMARKS } from '../../domain/mesh/topology';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { runTransition } from '../stage/runTransition';
+import { ClippedGroup } from './ClippedGroup';
 
 interface SweepClipProps {
   mesh: ProjectedMesh;
@@ -22,7 +22,6 @@ const INITIAL_PROGRESS = 0.3;
 
 /** Reveals its children from the top of the face to the bottom. */
 export function SweepClip({ mesh, sweepCount, children }: SweepClipProps): ReactElement {
-  const clipId = useId();
   const isMotionReduced = useReducedMotion();
   const [progress, setProgress] = useState(1);
   const previousCount = useRef(sweepCount);
@@ -33,18 +32,9 @@ export function SweepClip({ mesh, sweepCount, children }: SweepClipProps): React
   }, [sweepCount, isMotionReduced]);
 
   if (progress === 1) {
-    return <G>{children}</G>;
+    return <>{children}</>;
   }
   const revealedRatio = INITIAL_PROGRESS + (1 - INITIAL_PROGRESS) * progress;
   const edgeY = getVertexPoint(mesh, LANDMARKS.meshTop).y + measureFaceHeight(mesh) * revealedRatio;
-  return (
-    <>
-      <G clipPath={`url(#${clipId})`}>{children}</G>
-      <Defs>
-        <ClipPath id={clipId}>
-          <Rect width={mesh.width} height={Math.max(edgeY, 0)} />
-        </ClipPath>
-      </Defs>
-    </>
-  );
+  return <ClippedGroup path={`M0 0H${mesh.width}V${edgeY}H0Z`}>{children}</ClippedGroup>;
 }

@@ -10,6 +10,7 @@ import { Chip } from '../Chip';
 import { Sheet } from '../sheet/Sheet';
 import { SheetFooter } from '../sheet/SheetFooter';
 import { SheetHeader } from '../sheet/SheetHeader';
+import { useSheetHost } from '../sheet/SheetHost';
 import { SheetScrollView } from '../sheet/SheetScrollView';
 import { GuidanceExplanation } from './GuidanceExplanation';
 import { GuidanceList } from './GuidanceList';
@@ -44,6 +45,7 @@ export function PlanPanel({
   const { panelMode, selectedGuidanceIds, isUndone } = useStoreSelector(state =>
     selectDisplay(state, scope),
   );
+  const { isNarrow } = useSheetHost();
   const [explainedId, setExplainedId] = useState<string | null>(null);
 
   const [selectedId] = selectedGuidanceIds;
@@ -91,7 +93,11 @@ export function PlanPanel({
 
   const hasItems = guidance.length > 0;
   const header = (
-    <SheetHeader title={title} subtitle={hasItems ? formatStepCounts(guidance) : undefined}>
+    <SheetHeader
+      isCompact={isNarrow}
+      title={title}
+      subtitle={hasItems ? formatStepCounts(guidance) : undefined}
+    >
       {hasItems && (
         <Button
           label={isUndone ? 'Show again' : 'Undo all'}
@@ -126,5 +132,5 @@ export function PlanPanel({
 
 const styles = StyleSheet.create({
   undo: { paddingHorizontal: 14 },
-  start: { flexGrow: 1 },
+  start: { flex: 1, paddingHorizontal: 8 },
 });

@@ -55,7 +55,9 @@ export function ReviewStage({
   );
   const [isHeld, setHeld] = useState(false);
 
-  const { showPatches, showArrows, selectedGuidanceIds: selectedIds } = viewState;
+  const { showPatches, selectedGuidanceIds: selectedIds } = viewState;
+  // Arrows and badges would cover the vertices being painted and the ends of measured lines.
+  const showArrows = viewState.showArrows && !paintHandlers && measuredSegments.length === 0;
   const isChart = scope === 'saved';
   const isMap = guidance.length > 0 && displayMode === 'map';
   const isEffect = guidance.length > 0 && displayMode === 'effect';

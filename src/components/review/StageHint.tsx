@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colours, radii, sizes } from '../../config/theme';
 import { useStoreSelector } from '../../store/hooks';
@@ -16,6 +16,8 @@ interface StageHintProps {
   bottomInset?: number;
 }
 
+const HOLD_HINT_DURATION_MS = 5000;
+
 /** One line of advice at the bottom of the visible part of a `ReviewStage`. */
 export function StageHint({ scope, captureHint, bottomInset = 0 }: StageHintProps): ReactElement {
   const position = useSheetOcclusion() ?? { bottom: bottomInset, right: 0 };
@@ -27,7 +29,14 @@ export function StageHint({ scope, captureHint, bottomInset = 0 }: StageHintProp
       selectDisplay(state, scope).displayMode === 'effect'
     );
   });
-  const hint = captureHint ?? (isEffectShown ? 'Press and hold to see it bare' : undefined);
+  const [isHoldHintShown, setHoldHintShown] = useState(false);
+  useEffect(() => {
+    setHoldHintShown(isEffectShown);
+    const timeoutId = setTimeout(() => setHoldHintShown(false), HOLD_HINT_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isEffectShown]);
+
+  const hint = captureHint ?? (isHoldHintShown ? 'Press and hold to see it bare' : undefined);
   return (
     <LiveRegion announcement={hint} style={[styles.container, position]}>
       {hint && (

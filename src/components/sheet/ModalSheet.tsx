@@ -1,21 +1,9 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { libraryColours } from '../../config/libraryColours';
-import { colours, durationsMs, radii, sizes } from '../../config/theme';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useStoreDispatch } from '../../store/hooks';
-import { setSheetOpen } from '../../store/slices/shellSlice';
+import { colours, radii, sizes } from '../../config/theme';
 import { SheetHeader } from './SheetHeader';
+import { useSheetPresence } from './useSheetPresence';
 
 interface ModalSheetProps {
   title: string;
@@ -27,8 +15,6 @@ interface ModalSheetProps {
   hasAutoFocus?: boolean;
   onClose: () => void;
 }
-
-const SLIDE_DISTANCE = 240;
 
 /**
  * A sheet over a dimmed screen, which stays above the keyboard. It is open while it is mounted.
@@ -42,28 +28,15 @@ export function ModalSheet({
   hasAutoFocus,
   onClose,
 }: ModalSheetProps): ReactElement {
-  const dispatch = useStoreDispatch();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
-  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+  const { offset } = useSheetPresence(onClose);
   const dialog = useRef<View>(null);
 
-  useHardwareBack(onClose);
   useEffect(() => {
-    Animated.timing(offset, {
-      toValue: 0,
-      duration: durationsMs.standard,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
     if (!hasAutoFocus) {
       dialog.current?.focus();
     }
-    dispatch(setSheetOpen(true));
-    return () => {
-      dispatch(setSheetOpen(false));
-    };
-  }, [dispatch, offset, hasAutoFocus]);
+  }, [hasAutoFocus]);
 
   const position = {
     marginTop: insets.top + 12,
@@ -103,7 +76,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: libraryColours.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colours.scrim },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

@@ -1,22 +1,12 @@
-import { useFocusEffect } from '@react-navigation/native';
-import {
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, durationsMs, radii, sizes } from '../../config/theme';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { colours, radii, sizes } from '../../config/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { useStoreDispatch } from '../../store/hooks';
-import { setSheetOpen } from '../../store/slices/shellSlice';
 import { useSheetHost } from './SheetHost';
+import { useSheetPresence } from './useSheetPresence';
 
 interface SheetProps {
   /** The accessible name. */
@@ -40,13 +30,11 @@ const FLING_SECONDS = 0.1;
 
 /** A draggable bottom sheet, or a side panel in landscape. It is open while it is mounted. */
 export function Sheet({ label, header, children, fitsContent, onClose }: SheetProps): ReactElement {
-  const dispatch = useStoreDispatch();
   const host = useSheetHost();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const [measuredSize, onLayout] = useLayoutSize();
-  const [isExpanded, setExpanded] = useState(false);
-  const [offset] = useState(() => new Animated.Value(isMotionReduced ? 0 : MIN_RESTING_HEIGHT));
+  const [isExpanded, setExpanded] = useState(useLargeText());
+  const { offset, settleSheet } = useSheetPresence(onClose);
 
   const { isSidePanel, setOcclusion } = host;
   const width = Math.min(sizes.sidePanel, host.width / 2);
@@ -55,30 +43,10 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
   const height = isExpanded ? maxHeight : Math.min(restingHeight, maxHeight);
   const coveredHeight = fitsContent ? (measuredSize?.height ?? 0) : height;
 
-  const settleSheet = useCallback(() => {
-    Animated.timing(offset, {
-      toValue: 0,
-      duration: isMotionReduced ? 0 : durationsMs.standard,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
-  }, [offset, isMotionReduced]);
-  useEffect(settleSheet, [settleSheet]);
-
   useLayoutEffect(() => {
     setOcclusion(isSidePanel ? { bottom: 0, right: width } : { bottom: coveredHeight, right: 0 });
     return () => setOcclusion(null);
   }, [setOcclusion, isSidePanel, width, coveredHeight]);
-
-  useFocusEffect(
-    useCallback(() => {
-      dispatch(setSheetOpen(true));
-      return () => {
-        dispatch(setSheetOpen(false));
-      };
-    }, [dispatch]),
-  );
-  useHardwareBack(onClose);
 
   const dragGesture = usePanGesture({
     enabled: !isSidePanel,

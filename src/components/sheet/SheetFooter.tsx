@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../config/theme';
+import { colours, sizes } from '../../config/theme';
+import { ScrollFade } from '../ScrollFade';
 
 interface SheetFooterProps {
   children: ReactNode;
@@ -8,7 +9,12 @@ interface SheetFooterProps {
 
 /** The row of large buttons that stays under a sheet's scrolling content. */
 export function SheetFooter({ children }: SheetFooterProps): ReactElement {
-  return <View style={styles.footer}>{children}</View>;
+  return (
+    <View style={styles.footer}>
+      <ScrollFade colour={colours.sheet} />
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -16,7 +22,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 8,
-    paddingTop: 8,
+    paddingTop: 4,
     paddingHorizontal: sizes.screenMargin,
   },
 });

@@ -2,12 +2,15 @@ import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colours } from '../../config/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
+  /** Shrinks the title and drops the subtitle, to leave room for the controls. */
+  isCompact?: boolean;
   /** Controls between the title and the close button. */
   children?: ReactNode;
   /** Adds a "Close" button. Omit it only when the screen offers another way to close the sheet. */
@@ -17,16 +20,17 @@ interface SheetHeaderProps {
 export function SheetHeader({
   title,
   subtitle,
+  isCompact,
   children,
   onClose,
 }: SheetHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
-        <AppText role="heading" variant="heading" numberOfLines={2}>
+      <View style={[styles.titles, useLargeText() && styles.wideTitles]}>
+        <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} numberOfLines={2}>
           {title}
         </AppText>
-        {subtitle && (
+        {subtitle && !isCompact && (
           <AppText variant="caption" colour={colours.textSecondary}>
             {subtitle}
           </AppText>
@@ -43,5 +47,6 @@ export function SheetHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   titles: { flexGrow: 1, flexBasis: 112, paddingLeft: 4 },
+  wideTitles: { flexBasis: '75%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

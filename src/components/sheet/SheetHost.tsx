@@ -19,12 +19,16 @@ export interface SheetOcclusion {
 interface SheetHostValue extends Size {
   /** True in landscape, where a sheet becomes a panel at the right edge. */
   isSidePanel: boolean;
+  /** True on small phones, where rows of controls take a compact form. */
+  isNarrow: boolean;
   setOcclusion: (occlusion: SheetOcclusion | null) => void;
 }
 
 interface SheetHostProps {
   children: ReactNode;
 }
+
+const REGULAR_WIDTH = 375;
 
 const HostContext = createContext<SheetHostValue | null>(null);
 const OcclusionContext = createContext<SheetOcclusion | null>(null);
@@ -34,7 +38,13 @@ export function SheetHost({ children }: SheetHostProps): ReactElement {
   const [size, onLayout] = useLayoutSize();
   const [occlusion, setOcclusion] = useState<SheetOcclusion | null>(null);
   const host = useMemo(
-    () => size && { ...size, isSidePanel: size.width > size.height, setOcclusion },
+    () =>
+      size && {
+        ...size,
+        isSidePanel: size.width > size.height,
+        isNarrow: size.width < REGULAR_WIDTH,
+        setOcclusion,
+      },
     [size],
   );
   return (

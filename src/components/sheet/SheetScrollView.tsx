@@ -19,5 +19,5 @@ export function SheetScrollView(props: SheetScrollViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 8, paddingHorizontal: sizes.screenMargin, paddingBottom: 8 },
+  content: { flexGrow: 1, gap: 8, paddingHorizontal: sizes.screenMargin, paddingBottom: 12 },
 });

@@ -65,10 +65,11 @@ function SizedStage({
   // A new visible area has new pan limits.
   useLayoutEffect(() => zoomControl.panBy(0, 0), [zoomControl]);
 
+  const isZoomed = useObservableSelector(zoom, viewport => viewport.scale > MIN_ZOOM);
   const gesture = useStageGestures({
     ...handlers,
     zoomControl,
-    isZoomed: useObservableSelector(zoom, viewport => viewport.scale > MIN_ZOOM),
+    isZoomed,
     getMesh() {
       const trackedFrame = frames.getValue();
       return (
@@ -80,7 +81,7 @@ function SizedStage({
 
   return (
     <>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={gesture} touchAction={isZoomed || handlers ? 'none' : 'pan-y'}>
         <View
           accessible
           role="img"

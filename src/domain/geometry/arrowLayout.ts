@@ -3,8 +3,8 @@ import type { Guidance } from '../guidance/guidanceSchema';
 import { memoiseByReference } from '../memoiseByReference';
 import { formatPoint } from './pathUnits';
 import { isArrowShown } from './planGroups';
-import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from './projectedMesh';
-import { clampValue, type Point } from './shapes';
+import { computeMarkScale, getVertexPoint, type ProjectedMesh } from './projectedMesh';
+import type { Point } from './shapes';
 
 export interface Badge extends Point {
   item: Guidance;
@@ -20,13 +20,14 @@ export interface ArrowLayout {
   markScale: number;
 }
 
-/** Sizes in points at a `markScale` of 1, which suits a face of `NOMINAL_FACE_HEIGHT`. */
+/** Keeps a badge's number legible on a small face. */
+const MIN_MARK_SCALE = 0.8;
+/** Sizes in points at a `markScale` of 1. */
 export const BADGE_RADIUS = 9;
-const NOMINAL_FACE_HEIGHT = 310;
 const HEAD_LENGTH = 6;
 const HEAD_HALF_WIDTH = 3.6;
 /** A badge backs away from a short arrow until this much lies between its centre and the tip. */
-const MIN_BADGE_TO_TIP = 22;
+const MIN_BADGE_TO_TIP = 25;
 const BADGE_GAP = 1.5;
 /** Several `arrowTo` vertices lie on their patch's outline, so the drawn tip stops short of them. */
 const AUTOMATIC_ARROW_REACH = 0.88;
@@ -53,12 +54,7 @@ export function layOutArrows(
   guidance: readonly Guidance[],
   selectedIds: readonly string[],
 ): ArrowLayout {
-  // Steps of a tenth keep stroke widths constant from one live frame to the next.
-  const markScale = clampValue(
-    Math.round((measureFaceHeight(mesh) / NOMINAL_FACE_HEIGHT) * 10) / 10,
-    0.8,
-    1.3,
-  );
+  const markScale = computeMarkScale(mesh, MIN_MARK_SCALE);
   const headLength = HEAD_LENGTH * markScale;
   const headHalfWidth = HEAD_HALF_WIDTH * markScale;
   const badges: Badge[] = [];

@@ -7,7 +7,7 @@ import {
   projectVertices,
   type ViewGeometry,
 } from './projection';
-import { computeBounds, type Bounds, type Point, type Size } from './shapes';
+import { clampValue, computeBounds, type Bounds, type Point, type Size } from './shapes';
 
 /** One frame in view coordinates; the input of every face layer. */
 export interface ProjectedMesh extends Size {
@@ -23,6 +23,9 @@ export interface ProjectedMesh extends Size {
 
 /** The head turns too little in this many frames for stale visibility to show. */
 const VISIBILITY_REFRESH_INTERVAL = 4;
+/** The height, in points, of a face whose marks are drawn at a scale of 1. */
+const NOMINAL_FACE_HEIGHT = 310;
+const MAX_MARK_SCALE = 1.3;
 
 function computeVisibility(points: Float32Array, matrix: Matrix4): Uint8Array {
   // Every reflection between face space and the view flips both the winding and the determinant.
@@ -86,6 +89,15 @@ export function measureFaceHeight(mesh: ProjectedMesh): number {
   const top = getVertexPoint(mesh, LANDMARKS.meshTop);
   const chin = getVertexPoint(mesh, LANDMARKS.menton);
   return Math.hypot(chin.x - top.x, chin.y - top.y);
+}
+
+/**
+ * Returns the factor for line widths and badges that suits the face's size on screen. Steps of a
+ * tenth keep it constant from one live frame to the next.
+ */
+export function computeMarkScale(mesh: ProjectedMesh, minimum: number): number {
+  const scale = Math.round((measureFaceHeight(mesh) / NOMINAL_FACE_HEIGHT) * 10) / 10;
+  return clampValue(scale, minimum, MAX_MARK_SCALE);
 }
 
 /** Returns the on-screen bounds of the face without projecting the whole mesh. */

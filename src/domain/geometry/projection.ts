@@ -20,7 +20,7 @@ const MIN_PICTURE_ASPECT = 9 / 16;
 export function getPictureSize({ width, height }: Size): Size {
   return {
     width: Math.max(width, height * MIN_PICTURE_ASPECT),
-    height: Math.max(height, width * MIN_PICTURE_ASPECT),
+    height,
   };
 }
 

@@ -39,6 +39,7 @@ export interface ViewerSession {
 const CONNECT_TIMEOUT_MS = 10_000;
 /** Allows for timer and render latency, so that a lost link is on screen within the timeout. */
 const DISPLAY_LATENCY_MS = 250;
+const QUEUE_DRAIN_MS = 100;
 
 /** Connects to a host, sends `code` and reports frames until the session reaches a final state. */
 export function startViewerSession(options: ViewerSessionOptions): ViewerSession {
@@ -68,7 +69,10 @@ export function startViewerSession(options: ViewerSessionOptions): ViewerSession
 
   function restartTimer(timeoutMs = SILENCE_TIMEOUT_MS - DISPLAY_LATENCY_MS): void {
     clearTimeout(timer);
-    timer = setTimeout(failSession, timeoutMs);
+    // After a stalled thread, the second timer lets queued messages be read before it fires.
+    timer = setTimeout(() => {
+      timer = setTimeout(failSession, QUEUE_DRAIN_MS);
+    }, timeoutMs - QUEUE_DRAIN_MS);
   }
 
   function handleReply(data: unknown): void {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { FlatList, PixelRatio, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { colours, COMPACT_FONT_SCALE, sizes } from '../../config/theme';
+import { colours, sizes } from '../../config/theme';
 import { clampValue } from '../../domain/geometry/shapes';
 import { NOTICES } from '../../domain/guidance/phrases';
 import { LESSONS } from '../../domain/lessons/lessons';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import type { ScreenProps } from '../../navigation/routes';
@@ -18,7 +19,7 @@ const MAX_COLUMN_COUNT = 4;
 const INITIAL_ROW_COUNT = 2;
 
 function computeColumnCount(width: number): number {
-  const minColumnCount = PixelRatio.getFontScale() > COMPACT_FONT_SCALE ? 1 : 2;
+  const minColumnCount = useLargeText() ? 1 : 2;
   return clampValue(Math.floor(width / TABLET_COLUMN_WIDTH), minColumnCount, MAX_COLUMN_COUNT);
 }
 

@@ -11,15 +11,13 @@ interface AutoCorrectButtonProps {
   status: LiveStatus;
 }
 
-const MIN_WIDTH_WITH_ICON = 360;
-
 export function AutoCorrectButton({ status }: AutoCorrectButtonProps): ReactElement {
   const dispatch = useStoreDispatch();
   return (
     <Button
       label="AutoCorrect"
       variant="primary"
-      icon={useSheetHost().width >= MIN_WIDTH_WITH_ICON ? faWandMagicSparkles : undefined}
+      icon={useSheetHost().isNarrow ? undefined : faWandMagicSparkles}
       disabled={!hasUsableFace(status)}
       onPress={() => dispatch(runAutoCorrect())}
       style={styles.button}

@@ -26,16 +26,13 @@ const STATUS_CHIPS = {
   frozen: { label: 'Frozen', dotColour: colours.text },
 } satisfies Partial<Record<LiveStatus, object>>;
 
-/** Below this width the three groups of controls do not fit in one row. */
-const FULL_ROW_WIDTH = 375;
-
 /** The content of Live View's `StageToolbar`. */
 export function LiveToolbar({ status }: LiveToolbarProps): ReactElement {
   const dispatch = useStoreDispatch();
   const isSheetOpen = useStoreSelector(state => state.live.activeSheet !== null);
   const hasGuidance = useStoreSelector(state => selectGuidance(state, 'live').length > 0);
   const freezeControl = useFreezeControl(status);
-  const isNarrow = useSheetHost().width < FULL_ROW_WIDTH;
+  const { isNarrow } = useSheetHost();
   const modeSwitch = hasGuidance && <DisplayModeSwitch scope="live" />;
 
   return (

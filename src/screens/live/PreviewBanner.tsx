@@ -6,6 +6,7 @@ import { LiveRegion } from '../../components/LiveRegion';
 import { colours, radii } from '../../config/theme';
 import type { Effect } from '../../domain/guidance/guidanceSchema';
 import { getEffectName } from '../../domain/guidance/phrases';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useStoreDispatch } from '../../store/hooks';
 import { setPreviewEffect } from '../../store/slices/liveSlice';
 
@@ -21,9 +22,11 @@ export function PreviewBanner({ effect }: PreviewBannerProps): ReactElement {
     <View style={styles.banner}>
       <LiveRegion announcement={title} style={styles.text}>
         <AppText variant="label">{title}</AppText>
-        <AppText variant="caption" colour={colours.textSecondary}>
-          Your plan is unchanged
-        </AppText>
+        {!useLargeText() && (
+          <AppText variant="caption" colour={colours.textSecondary}>
+            Your plan is unchanged
+          </AppText>
+        )}
       </LiveRegion>
       <Button label="End preview" onPress={() => dispatch(setPreviewEffect(null))} />
     </View>

@@ -44,5 +44,5 @@ export function NoticeHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, minHeight: 140, overflow: 'hidden' },
+  hero: { flexGrow: 1, minHeight: 190, overflow: 'hidden' },
 });

@@ -8,6 +8,7 @@ import { AppText } from '../../components/AppText';
 import { ArCoreDisclosure } from '../../components/ArCoreDisclosure';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { ScrollFade } from '../../components/ScrollFade';
 import { colours, radii, sizes } from '../../config/theme';
 import { NoticeHero } from './NoticeHero';
 
@@ -62,7 +63,8 @@ export function NoticeScreen({ onContinue }: NoticeScreenProps): ReactElement {
           <ArCoreDisclosure />
         </View>
       </ScrollView>
-      <View style={styles.column}>
+      <View style={[styles.column, styles.footer]}>
+        <ScrollFade colour={colours.screen} />
         <Button label="Continue" variant="primary" onPress={onContinue} />
       </View>
     </View>
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.readableWidth,
     paddingHorizontal: 20,
   },
+  footer: { paddingTop: 4 },
   statements: { gap: 16, paddingBottom: 24 },
   statement: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
   iconDisc: { padding: 12, borderRadius: radii.round, backgroundColor: colours.control },

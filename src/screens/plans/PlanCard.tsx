@@ -7,7 +7,6 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { libraryColours } from '../../config/libraryColours';
 import { colours, radii, sizes } from '../../config/theme';
 import { OUTLINE_SIZE } from '../../domain/plan/outlinePath';
 import { formatPlanDate, UNREADABLE_PLAN_NAME } from '../../domain/plan/planFields';
@@ -44,7 +43,7 @@ export const PlanCard = memo(
                 <Path
                   d={summary.outlinePath}
                   fill="none"
-                  stroke={libraryColours.outline}
+                  stroke={colours.thumbnailOutline}
                   strokeWidth={(OUTLINE_STROKE_WIDTH * OUTLINE_SIZE) / height}
                   strokeLinejoin="round"
                 />
@@ -90,7 +89,7 @@ const styles = StyleSheet.create({
   thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: libraryColours.thumbnail,
+    backgroundColor: colours.thumbnail,
   },
   caption: { flexGrow: 1, gap: 2, paddingHorizontal: 12, paddingTop: 10, paddingBottom: 14 },
   name: { flexGrow: 1, textAlign: 'left' },

@@ -1,8 +1,8 @@
 import type { Matrix4, Vector3 } from '../../mesh/meshFrame';
 import { formatPoint } from '../pathUnits';
-import { measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
+import { computeMarkScale, measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
 import { projectPosition } from '../projection';
-import { clampValue, type Point } from '../shapes';
+import { type Point } from '../shapes';
 import { createPolylineClipper } from './occlusion';
 import type { OverlayLabel, OverlayShapes } from './overlayShapes';
 
@@ -21,16 +21,14 @@ interface OverlayLayout {
   labelScale: number;
 }
 
-/** Sizes in points at a scale of 1, which suits a face of `NOMINAL_FACE_HEIGHT`. */
+/** Sizes in points at a scale of 1. */
 export const LABEL_HEIGHT = 18;
 export const LABEL_FONT_SIZE = 11;
 const LABEL_PADDING = 6;
 const LABEL_GAP = 2;
 const CHARACTER_WIDTH = 5.8;
-const NOMINAL_FACE_HEIGHT = 300;
 
 const MIN_LINE_SCALE = 0.5;
-const MAX_LINE_SCALE = 1.3;
 const MIN_LABEL_SCALE = 0.8;
 /** Labels would hide a face that is smaller than this, in points. */
 const MIN_LABELLED_FACE_HEIGHT = 110;
@@ -74,12 +72,7 @@ function placeLabels(
 /** Projects `shapes` into the view of `mesh`. */
 export function layOutOverlay(mesh: ProjectedMesh, shapes: OverlayShapes): OverlayLayout {
   const faceHeight = measureFaceHeight(mesh);
-  // Steps of a tenth keep stroke widths constant from one live frame to the next.
-  const lineScale = clampValue(
-    Math.round((faceHeight / NOMINAL_FACE_HEIGHT) * 10) / 10,
-    MIN_LINE_SCALE,
-    MAX_LINE_SCALE,
-  );
+  const lineScale = computeMarkScale(mesh, MIN_LINE_SCALE);
   const labelScale = Math.max(lineScale, MIN_LABEL_SCALE);
   const labels = faceHeight >= MIN_LABELLED_FACE_HEIGHT ? shapes.labels : [];
   const clipPolyline = shapes.occluder && createPolylineClipper(mesh.matrix, shapes.occluder);
