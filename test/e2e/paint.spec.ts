@@ -146,5 +146,8 @@ test('one finger paints, while two zoom and pan and leave no paint', async ({ pa
   ]);
   await touchscreen.liftAllFingers();
   expect((await getSelectionBox()).y).toBeGreaterThan(zoomedBox.y + 50);
+
+  await touchscreen.pressFingers({ x: 120, y: 440 }, { x: 220, y: 440 });
+  await touchscreen.liftAllFingers();
   await expect(getSelectionCount(page)).toHaveText(expectedCount);
 });

@@ -56,6 +56,10 @@ export function useStageGestures({
 
   return useSimultaneousGestures(
     usePinchGesture({
+      // The tap gesture has no `maxPointers` option, and on the web it reports only one touch.
+      onTouchesDown: ({ numberOfTouches }) => {
+        isMultiTouch.current = numberOfTouches > 1;
+      },
       // On iOS a one-finger pan ignores a second finger instead of being cancelled by it.
       onActivate: () => stroke?.onEnd(true),
       onUpdate: ({ scaleChange, focalX, focalY }) =>
@@ -86,10 +90,6 @@ export function useStageGestures({
       enabled: Boolean(onTap),
       maxDistance: TOUCH_SLOP,
       maxDuration: onHoldChange ? HOLD_DURATION_MS : UNLIMITED,
-      // The tap gesture has no `maxPointers` option.
-      onTouchesDown: ({ numberOfTouches }) => {
-        isMultiTouch.current = numberOfTouches > 1;
-      },
       onActivate: event => reportPoint(isMultiTouch.current ? undefined : onTap, event),
     }),
     useTapGesture({
