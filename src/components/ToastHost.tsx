@@ -31,7 +31,7 @@ export function ToastHost(): ReactElement {
   return (
     <LiveRegion announcement={toast?.message} style={[styles.host, { top: top + 12 }]}>
       {toast && (
-        <View style={styles.toast}>
+        <View testID="toast" style={styles.toast}>
           <Icon
             icon={TOAST_KINDS[toast.kind].icon}
             colour={TOAST_KINDS[toast.kind].colour}

@@ -2,7 +2,7 @@ import { createFrontalFrame } from '../../src/domain/geometry/frontalFrame';
 import { REFERENCE_VERTICES } from '../../src/domain/mesh/referenceFace';
 import { createObservable } from '../../src/domain/observable';
 import { createFakePairingServices } from './pairingFakes';
-import { createFakeStorageServices } from './storageFakes';
+import { createMemoryDatabase } from './storageFakes';
 
 /** A `FaceTracker` that delivers only what `emitFrame` and `emitStatus` are given. */
 export function createFakeFaceTracker() {
@@ -30,7 +30,11 @@ export async function createFakeServices(overrides = {}) {
       openSettings: jest.fn(async () => {}),
     },
     wakeLock: { acquireLock: jest.fn(() => jest.fn()) },
-    ...(await createFakeStorageServices()),
+    database: await createMemoryDatabase(),
+    fileSharer: {
+      shareTextFile: jest.fn(async () => {}),
+      clearCachedFiles: jest.fn(async () => {}),
+    },
     ...createFakePairingServices(),
     ...overrides,
   };

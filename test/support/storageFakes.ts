@@ -34,13 +34,3 @@ export async function createSeededRepository(plans: Plan[]) {
   }
   return { repository, database };
 }
-
-export async function createFakeStorageServices() {
-  return {
-    database: await createMemoryDatabase(),
-    fileSharer: {
-      shareTextFile: jest.fn(async (_fileName, _text) => {}),
-      clearCachedFiles: jest.fn(async () => {}),
-    },
-  };
-}
