@@ -106,6 +106,11 @@ html {
 .replay-chart {
   transform-origin: 0 0;
 
+  /* A moving chart is composited from one bitmap; a still one is rasterised sharply at any zoom. */
+  &[data-moving='true'] {
+    will-change: transform;
+  }
+
   svg {
     display: block;
     overflow: visible;

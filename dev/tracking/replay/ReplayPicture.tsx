@@ -1,4 +1,5 @@
-import { useLayoutEffect, useRef, type CSSProperties, type ReactElement } from 'react';
+import { mat2d } from 'gl-matrix';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FaceChartLayer } from '../../../src/components/face/FaceChartLayer';
 import { FaceIllustration } from '../../../src/components/stage/FaceIllustration';
@@ -17,13 +18,13 @@ interface ReplayPictureProps {
   isMoving: Observable<boolean>;
 }
 
-function computeAffineMatrix(face: ReplayFace, timeMs: number, size: Size): DOMMatrix {
+function computeAffineMatrix(face: ReplayFace, timeMs: number, size: Size): mat2d {
   const matrix = computeScreenMatrix(createReplayFrame(face, timeMs), {
     ...size,
     mirror: false,
     viewport: IDENTITY_VIEWPORT,
   });
-  return new DOMMatrix([0, 1, 4, 5, 12, 13].map(index => matrix[index]));
+  return [0, 1, 4, 5, 12, 13].map(index => matrix[index]);
 }
 
 /** The replay tracker's picture: a face chart that is drawn once and sways by a CSS transform. */
@@ -35,17 +36,14 @@ export function ReplayPicture({
   const [size, onLayout] = useLayoutSize();
   const face = useObservable(shownFace);
   const chartElement = useRef<HTMLDivElement>(null);
-  // A moving chart is composited from one bitmap; a still one is rasterised sharply at any zoom.
-  const chartStyle: CSSProperties = { willChange: useObservable(isMoving) ? 'transform' : 'auto' };
 
   useLayoutEffect(() => {
     const element = chartElement.current;
     if (face && size && element) {
-      const inverseRestMatrix = computeAffineMatrix(face, 0, size).inverse();
+      const inverseRestMatrix = mat2d.invert([], computeAffineMatrix(face, 0, size))!;
       const applySway = (timeMs: number): void => {
-        element.style.transform = computeAffineMatrix(face, timeMs, size)
-          .multiply(inverseRestMatrix)
-          .toString();
+        const sway = mat2d.multiply([], computeAffineMatrix(face, timeMs, size), inverseRestMatrix);
+        element.style.transform = `matrix(${sway})`;
       };
       applySway(swayTimeMs.getValue());
       return swayTimeMs.subscribe(applySway);
@@ -54,7 +52,7 @@ export function ReplayPicture({
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
-      <div ref={chartElement} className="replay-chart" style={chartStyle}>
+      <div ref={chartElement} className="replay-chart" data-moving={useObservable(isMoving)}>
         {face && size && (
           <FaceIllustration {...size} vertices={face.vertices} framing={REPLAY_FRAMING}>
             {mesh => <FaceChartLayer mesh={mesh} skinTone={face.skinTone} headwear="hair" />}

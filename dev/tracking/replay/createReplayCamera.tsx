@@ -7,6 +7,8 @@ import { createReplayFrame, REPLAY_FACES, type ReplayFace } from './replayScene'
 
 /** Under reduced motion the face holds still, so a few samples a second are enough. */
 const STILL_SAMPLE_INTERVAL_MS = 200;
+/** After a freeze the picture keeps moving while a sheet opens. */
+const SETTLE_DELAY_MS = 500;
 
 /** Replays the face of the `face` option, in the state that the `tracker` option names. */
 export function createReplayCamera(): BrowserCamera {
@@ -16,6 +18,7 @@ export function createReplayCamera(): BrowserCamera {
   const isMoving = createObservable(false);
   let sampleTimeMs = -Infinity;
   let shownSample: MeshSample | null = null;
+  let settleTimeoutId: number | undefined;
   let unsubscribe: (() => void) | undefined;
 
   const meshSource: MeshSource = {
@@ -49,10 +52,11 @@ export function createReplayCamera(): BrowserCamera {
       return shownSample;
     },
     async freezePicture() {
-      isMoving.setValue(false);
+      settleTimeoutId = window.setTimeout(() => isMoving.setValue(false), SETTLE_DELAY_MS);
       return shownSample;
     },
     resumePicture() {
+      clearTimeout(settleTimeoutId);
       sampleTimeMs = -Infinity;
     },
   };

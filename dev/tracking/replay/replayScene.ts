@@ -1,5 +1,6 @@
 import { mat4 } from 'gl-matrix';
 import { createFrontalFrame, type Framing } from '../../../src/domain/geometry/frontalFrame';
+import { memoiseByReference } from '../../../src/domain/memoiseByReference';
 import type { Matrix4, TrackedFrame } from '../../../src/domain/mesh/meshFrame';
 import type { SkinTone } from '../../../src/domain/settings/skinTone';
 import replayFaceTable from '../replayFaces.json';
@@ -19,9 +20,13 @@ export const REPLAY_FACES: ReplayFace[] = replayFaceTable.map(({ id, skinTone, v
   vertices: new Float32Array(vertices),
 }));
 
+const getRestFrame = memoiseByReference((face: ReplayFace) =>
+  createFrontalFrame(face.vertices, REPLAY_FRAMING),
+);
+
 /** Returns `face` at `timeMs` of a gentle sway. At 0 it is in its frontal pose. */
 export function createReplayFrame(face: ReplayFace, timeMs: number): TrackedFrame {
-  const { frame, projection } = createFrontalFrame(face.vertices, REPLAY_FRAMING);
+  const { frame, projection } = getRestFrame(face);
   const transform: Matrix4 = [];
   mat4.fromTranslation(transform, [
     0.003 * Math.sin(timeMs / 1300),

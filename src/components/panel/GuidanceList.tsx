@@ -1,11 +1,13 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { colours } from '../../config/theme';
+import { colours, durationsMs } from '../../config/theme';
 import type { Guidance } from '../../domain/guidance/guidanceSchema';
 import { getEffectName } from '../../domain/guidance/phrases';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { ReviewScope } from '../../store/slices/reviewSlice';
 import { AppText } from '../AppText';
+import { useSheetHost } from '../sheet/SheetHost';
 import { SheetScrollView } from '../sheet/SheetScrollView';
 import { ColourLegend } from './ColourLegend';
 import { GuidanceRow } from './GuidanceRow';
@@ -18,7 +20,7 @@ interface GuidanceListProps {
   children: ReactNode;
 }
 
-/** Rows in the first render; the rest follow at low priority, so that the tap is answered sooner. */
+/** The rows that show on a phone; mounting the rest would make the sheet's slide stutter. */
 const INITIAL_ROW_COUNT = 3;
 
 /** The panel's rows and legend. It scrolls to the selected row. */
@@ -29,7 +31,13 @@ export function GuidanceList({
   children,
 }: GuidanceListProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const isComplete = useDeferredValue(true, selectedId !== undefined || guidance.length === 0);
+  const hasSheetSettled = useAfterPaint(isMotionReduced ? 0 : durationsMs.long);
+  const { isSidePanel } = useSheetHost();
+  const isComplete =
+    hasSheetSettled ||
+    isSidePanel ||
+    selectedId !== undefined ||
+    guidance.length <= INITIAL_ROW_COUNT;
   const scrollView = useRef<ScrollView>(null);
   const rowContainer = useRef<View>(null);
   const selectedRow = useRef<View>(null);

@@ -3,6 +3,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, sizes } from '../../config/theme';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSheetHost } from './SheetHost';
@@ -35,6 +36,7 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
   const [measuredSize, onLayout] = useLayoutSize();
   const [isExpanded, setExpanded] = useState(useLargeText());
   const { offset, settleSheet } = useSheetPresence(onClose);
+  const hasPainted = useAfterPaint();
 
   const { isSidePanel, setOcclusion } = host;
   const width = Math.min(sizes.sidePanel, host.width / 2);
@@ -91,7 +93,7 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
           {header}
         </View>
       </GestureDetector>
-      {children}
+      {(hasPainted || fitsContent) && children}
       {!isSidePanel && <View style={[styles.underlay, { height: maxHeight - height }]} />}
     </Animated.View>
   );

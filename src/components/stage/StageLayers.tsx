@@ -19,7 +19,7 @@ interface StageLayersProps {
 }
 
 /** The only component that renders on every frame. It projects the newest frame once. */
-export function StageLayers({
+function ProjectedLayers({
   frames,
   size,
   mirror,
@@ -36,10 +36,14 @@ export function StageLayers({
       source.projectFrame(trackedFrame, { ...size, mirror, viewport: currentViewport }),
     [source, trackedFrame, size, mirror, currentViewport],
   );
+  return <>{mesh && renderLayers(mesh)}</>;
+}
+
+export function StageLayers(props: StageLayersProps): ReactElement {
   return (
     <View aria-hidden style={styles.layers}>
-      <Svg width={size.width} height={size.height}>
-        {mesh && renderLayers(mesh)}
+      <Svg {...props.size}>
+        <ProjectedLayers {...props} />
       </Svg>
     </View>
   );

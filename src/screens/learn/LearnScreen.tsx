@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { colours, sizes } from '../../config/theme';
@@ -15,11 +15,9 @@ import { LessonCard } from './LessonCard';
 const CARD_GAP = 12;
 const TABLET_COLUMN_WIDTH = 240;
 const MAX_COLUMN_COUNT = 4;
-/** These rows fill most of a phone; the others follow after the first paint. */
-const INITIAL_ROW_COUNT = 2;
 
-function computeColumnCount(width: number): number {
-  const minColumnCount = useLargeText() ? 1 : 2;
+function computeColumnCount(width: number, isLargeText: boolean): number {
+  const minColumnCount = isLargeText ? 1 : 2;
   return clampValue(Math.floor(width / TABLET_COLUMN_WIDTH), minColumnCount, MAX_COLUMN_COUNT);
 }
 
@@ -28,33 +26,27 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>): ReactElement 
   const [size, onLayout] = useLayoutSize();
   const paddingBottom = useTabBarInset() + sizes.screenMargin;
   const width = size?.width ?? 0;
-  const columnCount = computeColumnCount(width);
-  const cardWidth = (width - 2 * sizes.screenMargin + CARD_GAP) / columnCount - CARD_GAP;
+  const columnCount = computeColumnCount(width, useLargeText());
+  const cardWidth =
+    Math.floor((width - 2 * sizes.screenMargin + CARD_GAP) / columnCount) - CARD_GAP;
   return (
     <View style={styles.screen} onLayout={onLayout}>
       <ScreenHeader title="Learn" subtitle={NOTICES.mapColours} />
       {size && (
-        <FlatList
-          key={columnCount}
-          data={LESSONS}
-          numColumns={columnCount}
-          initialNumToRender={INITIAL_ROW_COUNT}
-          keyExtractor={lesson => lesson.effect}
-          renderItem={({ item: lesson }) => (
+        <ScrollView contentContainerStyle={[styles.grid, { paddingBottom }]}>
+          {LESSONS.map((lesson, cardIndex) => (
             <LessonCard
+              key={lesson.effect}
               lesson={lesson}
+              cardIndex={cardIndex}
               width={cardWidth}
               onPress={() => navigation.navigate('Lesson', { effect: lesson.effect })}
             />
-          )}
-          ListFooterComponent={
-            <AppText variant="caption" colour={colours.textSecondary} style={styles.notice}>
-              {NOTICES.mapColoursDetail}
-            </AppText>
-          }
-          columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
-          contentContainerStyle={[styles.grid, { paddingBottom }]}
-        />
+          ))}
+          <AppText variant="caption" colour={colours.textSecondary} style={styles.notice}>
+            {NOTICES.mapColoursDetail}
+          </AppText>
+        </ScrollView>
       )}
     </View>
   );
@@ -62,7 +54,12 @@ export function LearnScreen({ navigation }: ScreenProps<'Learn'>): ReactElement 
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  grid: { gap: CARD_GAP, paddingTop: 4, paddingHorizontal: sizes.screenMargin },
-  row: { gap: CARD_GAP },
-  notice: { padding: 4 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: CARD_GAP,
+    paddingTop: 4,
+    paddingLeft: sizes.screenMargin,
+  },
+  notice: { width: '100%', padding: 4, paddingRight: sizes.screenMargin },
 });

@@ -8,18 +8,24 @@ import { StageBackdrop } from '../../components/stage/StageBackdrop';
 import { Touchable } from '../../components/Touchable';
 import { colours, legendColours, radii } from '../../config/theme';
 import type { Lesson } from '../../domain/lessons/lessons';
+import { useAfterPaint } from '../../hooks/useAfterPaint';
 
 interface LessonCardProps {
   lesson: Lesson;
+  /** Position in the gallery. */
+  cardIndex: number;
   width: number;
   onPress: () => void;
 }
 
 const PICTURE_HEIGHT_RATIO = 0.92;
+/** A chart has over a hundred nodes, so the pictures are drawn about one to a frame. */
+const PICTURE_INTERVAL_MS = 20;
 
-export function LessonCard({ lesson, width, onPress }: LessonCardProps): ReactElement {
+export function LessonCard({ lesson, cardIndex, width, onPress }: LessonCardProps): ReactElement {
   const { title, caption, colour, card } = lesson;
   const height = Math.round(width * PICTURE_HEIGHT_RATIO);
+  const isPictureDue = useAfterPaint(cardIndex * PICTURE_INTERVAL_MS) || cardIndex === 0;
   return (
     <Touchable
       testID="lesson-card"
@@ -27,16 +33,18 @@ export function LessonCard({ lesson, width, onPress }: LessonCardProps): ReactEl
       onPress={onPress}
       style={[styles.card, { width }]}
     >
-      <View aria-hidden>
+      <View aria-hidden style={{ height }}>
         <StageBackdrop />
-        <FaceIllustration width={width} height={height} framing={card.framing}>
-          {mesh => (
-            <>
-              <FaceChartLayer mesh={mesh} skinTone={card.skinTone} headwear="hair" />
-              <LessonMapLayer mesh={mesh} lesson={lesson} />
-            </>
-          )}
-        </FaceIllustration>
+        {isPictureDue && (
+          <FaceIllustration width={width} height={height} framing={card.framing}>
+            {mesh => (
+              <>
+                <FaceChartLayer mesh={mesh} skinTone={card.skinTone} headwear="hair" />
+                <LessonMapLayer mesh={mesh} lesson={lesson} />
+              </>
+            )}
+          </FaceIllustration>
+        )}
       </View>
       <View style={styles.text}>
         <View style={styles.titleRow}>

@@ -45,11 +45,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>): ReactElement 
       <ModalBackground isCovered={selectedSummary !== undefined}>
         <ScreenHeader
           title="Plans"
-          subtitle={
-            totalCount > 0
-              ? `${totalCount.toLocaleString('en-GB')} saved on this device`
-              : undefined
-          }
+          subtitle={totalCount > 0 ? `${totalCount} saved on this device` : undefined}
         />
         <View style={styles.fill} onLayout={onGridLayout}>
           {gridSize && <PlanGrid {...gridSize} onOpen={openPlan} onShowActions={setSelectedId} />}

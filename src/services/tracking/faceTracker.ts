@@ -10,7 +10,7 @@ export type TrackerFault =
   /** The session is interrupted, or another app holds the camera. */
   | 'cameraUnavailable';
 
-/** `starting` lasts from `start()` until the first face, a fault or the 1 s timeout. */
+/** `starting` lasts from `start()` until the first face, a fault or a timeout. */
 export type TrackerStatus = 'starting' | 'tracking' | 'lost' | 'lowLight' | TrackerFault;
 
 export interface FaceTracker {

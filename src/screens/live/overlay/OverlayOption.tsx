@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
 import { colours, radii } from '../../../config/theme';
+import { useAfterPaint } from '../../../hooks/useAfterPaint';
 import { useStoreDispatch } from '../../../store/hooks';
 import { setLiveLayers } from '../../../store/reviewThunks';
 import { OverlayPreview } from './OverlayPreview';
@@ -19,6 +20,7 @@ interface OverlayOptionProps {
 export const OverlayOption = memo(
   ({ overlayId, name, isSelected, columnCount, previewSize }: OverlayOptionProps): ReactElement => {
     const dispatch = useStoreDispatch();
+    const hasPainted = useAfterPaint();
     return (
       <Touchable
         role="radio"
@@ -27,7 +29,9 @@ export const OverlayOption = memo(
         style={[styles.option, { width: `${Math.floor(100 / columnCount)}%` }]}
       >
         <View aria-hidden style={[styles.preview, isSelected && styles.selectedPreview]}>
-          <OverlayPreview overlayId={overlayId} size={previewSize} />
+          <View style={{ width: previewSize, height: previewSize }}>
+            {hasPainted && <OverlayPreview overlayId={overlayId} size={previewSize} />}
+          </View>
         </View>
         <AppText
           variant="captionStrong"
