@@ -1,3 +1,4 @@
+import { hasSoftEdge } from '../domain/geometry/patchOutline';
 import { UNITS_PER_POINT } from '../domain/geometry/pathUnits';
 import type { PatchGroup } from '../domain/geometry/planGroups';
 import { colours, legendColours, opacities } from './theme';
@@ -24,14 +25,16 @@ export const LINE_HALO = { width: 1.5, opacity: 0.45 } as const;
 export const ARROW_WIDTH = 1.6;
 
 const BAND_OPACITY = 0.22;
-const MINT_OPACITY = 0.18;
+const LIP_OPACITY = 0.52;
+const MINT_OPACITY = 0.2;
 const MINT_DASHES = [3 * UNITS_PER_POINT, 3 * UNITS_PER_POINT];
 
 export function getPatchFill({ colour, emphasis, items }: PatchGroup): PatchFill {
-  const opacity = colour === 'mint' ? MINT_OPACITY : BAND_OPACITY;
+  const crispOpacity = colour === 'mint' ? MINT_OPACITY : LIP_OPACITY;
+  const opacity = hasSoftEdge(items) ? BAND_OPACITY : crispOpacity;
   return {
     fill: legendColours[colour],
-    fillOpacity: emphasis === 'dimmed' ? BAND_OPACITY * opacities.dimmed : opacity,
+    fillOpacity: emphasis === 'dimmed' ? opacity * opacities.dimmed : opacity,
     // A single item may have holes; the outer bands of neighbouring items may overlap.
     fillRule: items.length === 1 ? 'evenodd' : 'nonzero',
   };

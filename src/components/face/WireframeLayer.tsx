@@ -3,7 +3,7 @@ import { Path, type PathProps } from 'react-native-svg';
 import { colours } from '../../config/theme';
 import { PATH_UNIT_TRANSFORM, UNITS_PER_POINT } from '../../domain/geometry/pathUnits';
 import type { ProjectedMesh } from '../../domain/geometry/projectedMesh';
-import { buildWireframePath } from '../../domain/geometry/wireframePath';
+import { buildWireframePath, hideFineVertices } from '../../domain/geometry/wireframePath';
 
 interface WireframeLayerProps {
   mesh: ProjectedMesh;
@@ -16,7 +16,10 @@ interface WireframeLayerProps {
 export const WireframeLayer = memo(
   ({ mesh, isFaded, hasHalo }: WireframeLayerProps): ReactElement => {
     const pathProps: PathProps = {
-      d: buildWireframePath(mesh.points, mesh.visibility),
+      d: buildWireframePath(
+        mesh.points,
+        isFaded ? hideFineVertices(mesh.visibility) : mesh.visibility,
+      ),
       transform: PATH_UNIT_TRANSFORM,
       fill: 'none',
       strokeLinejoin: 'bevel',
@@ -35,7 +38,7 @@ export const WireframeLayer = memo(
           {...pathProps}
           testID="wireframe"
           stroke={colours.line}
-          strokeOpacity={isFaded ? 0.12 : 0.55}
+          strokeOpacity={isFaded ? 0.14 : 0.55}
           strokeWidth={0.5 * UNITS_PER_POINT}
         />
       </>

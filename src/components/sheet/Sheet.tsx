@@ -36,7 +36,7 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
   const [measuredSize, onLayout] = useLayoutSize();
   const [isExpanded, setExpanded] = useState(useLargeText());
   const { offset, settleSheet } = useSheetPresence(onClose);
-  const hasPainted = useAfterPaint();
+  const isContentDue = useAfterPaint() || fitsContent;
 
   const { isSidePanel, setOcclusion } = host;
   const width = Math.min(sizes.sidePanel, host.width / 2);
@@ -90,10 +90,10 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
       <GestureDetector gesture={dragGesture}>
         <View style={styles.header}>
           <View style={[styles.handle, isSidePanel && styles.hidden]} />
-          {header}
+          {isContentDue && header}
         </View>
       </GestureDetector>
-      {(hasPainted || fitsContent) && children}
+      {isContentDue && children}
       {!isSidePanel && <View style={[styles.underlay, { height: maxHeight - height }]} />}
     </Animated.View>
   );

@@ -109,8 +109,15 @@ const LIP_OUTLINE: PatchOutline = {
   isolatedVertexIds: [],
 };
 
+const followsLipLoops = ({ region, source }: Guidance): boolean =>
+  region === 'lips' && source === 'auto';
+
 /** Returns the outline of an item's patch, traced once per item. */
-export const getPatchOutline = memoiseByReference(
-  ({ region, source, vertexIds }: Guidance): PatchOutline =>
-    region === 'lips' && source === 'auto' ? LIP_OUTLINE : traceOutline(vertexIds),
+export const getPatchOutline = memoiseByReference((item: Guidance): PatchOutline =>
+  followsLipLoops(item) ? LIP_OUTLINE : traceOutline(item.vertexIds),
 );
+
+/** Mint and the lips have a crisp edge, so they are drawn as one band. */
+export function hasSoftEdge(items: readonly Guidance[]): boolean {
+  return items.some(item => item.colour !== 'mint' && !followsLipLoops(item));
+}

@@ -1,11 +1,9 @@
 import type { Guidance } from '../guidance/guidanceSchema';
-import { getPatchOutline, PATCH_BAND_FRACTIONS } from './patchOutline';
+import { getPatchOutline, hasSoftEdge, PATCH_BAND_FRACTIONS } from './patchOutline';
 import { formatCircle, formatUnits, UNIT_TOKENS, UNITS_PER_POINT } from './pathUnits';
 import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from './projectedMesh';
 import { projectRing } from './ringControlPoints';
 
-/** Mint has no soft edge: only its outline is drawn. */
-const MINT_BAND_FRACTIONS = [PATCH_BAND_FRACTIONS[1]];
 /** Radius of an isolated vertex's disc, per unit of band fraction and of face height. */
 const DISC_RADIUS_RATIO = 0.016;
 
@@ -55,7 +53,7 @@ export function formatLoop(mesh: ProjectedMesh, vertexIds: readonly number[]): s
 
 /** Returns one path for each band of `items`, innermost first. The items share one colour. */
 export function buildPatchBands(mesh: ProjectedMesh, items: readonly Guidance[]): string[] {
-  const fractions = items[0].colour === 'mint' ? MINT_BAND_FRACTIONS : PATCH_BAND_FRACTIONS;
+  const fractions = hasSoftEdge(items) ? PATCH_BAND_FRACTIONS : [PATCH_BAND_FRACTIONS[1]];
   const bands = fractions.map(() => '');
   for (const item of items) {
     const { rings, isolatedVertexIds } = getPatchOutline(item);

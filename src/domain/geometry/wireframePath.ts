@@ -1,4 +1,6 @@
 import { memoiseByReference } from '../memoiseByReference';
+import { measureDistance } from '../mesh/meshFrame';
+import { REFERENCE_VERTICES } from '../mesh/referenceFace';
 import { NEIGHBOUR_VERTEX_IDS, VERTEX_COUNT } from '../mesh/topology';
 import { formatUnits, UNIT_TOKENS, UNITS_PER_POINT } from './pathUnits';
 
@@ -55,6 +57,22 @@ const getVisibleSequence = memoiseByReference((visibility: Uint8Array): number[]
   }
   return sequence;
 });
+
+/** Mean edge length, in metres, below which a vertex belongs to the rim of a feature. */
+const FINE_EDGE_LENGTH = 0.0035;
+
+const COARSE_VERTEX_FLAGS = NEIGHBOUR_VERTEX_IDS.map((neighbourIds, vertexId) => {
+  const totalLength = neighbourIds.reduce(
+    (sum, id) => sum + measureDistance(REFERENCE_VERTICES, vertexId, id),
+    0,
+  );
+  return Number(totalLength / neighbourIds.length >= FINE_EDGE_LENGTH);
+});
+
+/** Hides the dense rims of the eyes, nose and lips, which a faded wireframe shows only as haze. */
+export const hideFineVertices = memoiseByReference((visibility: Uint8Array): Uint8Array =>
+  visibility.map((flag, vertexId) => flag & COARSE_VERTEX_FLAGS[vertexId]),
+);
 
 const VERTEX_TOKENS = Array.from({ length: VERTEX_COUNT + 1 }, () => 'M');
 

@@ -28,9 +28,8 @@ function extractFirstFace({ faces, projection }: MeshSample): TrackedFrame | nul
   const { vertices, transform } = faces[0];
   const isValid =
     (vertices.length === COORDINATE_COUNT || vertices.length === SPARSE_COORDINATE_COUNT) &&
-    transform.length === 16 &&
-    projection.length === 16 &&
-    [vertices, transform, projection].every(hasOnlyFiniteValues);
+    hasOnlyFiniteValues(vertices) &&
+    [transform, projection].every(matrix => matrix.length === 16 && matrix.every(Number.isFinite));
   if (!isValid) {
     return null;
   }
