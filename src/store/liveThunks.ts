@@ -18,21 +18,30 @@ const CAPTURE_FAILURE = {
   message: 'Could not read your face – look at the camera and try again',
 } as const;
 
-/** Freezes unless already frozen. Resolves with the frozen mesh, or null when there is none. */
-export function freezeFace(): StoreThunk<Promise<MeshSnapshot | null>> {
+/**
+ * Freezes unless already frozen, then calls `onFrozen` in the same task, so that both changes are
+ * rendered together. It is not called after a failure or during another freeze.
+ */
+export function freezeFace(
+  onFrozen?: (meshSnapshot: MeshSnapshot) => void,
+): StoreThunk<Promise<void>> {
   return async (dispatch, getState, { faceTracker }) => {
-    const { frozenFace, isFreezing } = getState().live;
-    if (!frozenFace && !isFreezing) {
-      dispatch(beginFreeze());
-      try {
-        const { frame, projection } = await faceTracker.freezePreview();
-        dispatch(setFrozenFace({ meshSnapshot: encodeMeshFrame(frame), projection }));
-      } catch {
-        dispatch(resumeFace());
-        dispatch(showToast(CAPTURE_FAILURE));
-      }
+    if (getState().live.isFreezing) {
+      return;
     }
-    return getState().live.frozenFace?.meshSnapshot ?? null;
+    try {
+      let { frozenFace } = getState().live;
+      if (!frozenFace) {
+        dispatch(beginFreeze());
+        const { frame, projection } = await faceTracker.freezePreview();
+        frozenFace = { meshSnapshot: encodeMeshFrame(frame), projection };
+        dispatch(setFrozenFace(frozenFace));
+      }
+      onFrozen?.(frozenFace.meshSnapshot);
+    } catch {
+      dispatch(resumeFace());
+      dispatch(showToast(CAPTURE_FAILURE));
+    }
   };
 }
 
@@ -45,30 +54,24 @@ export function resumeFace(): StoreThunk {
 }
 
 export function runAutoCorrect(): StoreThunk<Promise<void>> {
-  return async dispatch => {
-    const meshSnapshot = await dispatch(freezeFace());
-    if (!meshSnapshot) {
-      return;
-    }
-    try {
-      // A degenerate mesh must be rejected here, before a selector derives a plan from it.
-      computeGuidance(decodeMeshSnapshot(meshSnapshot).vertices);
-    } catch {
-      dispatch(resumeFace());
-      dispatch(showToast(CAPTURE_FAILURE));
-      return;
-    }
-    dispatch(applyAutoCorrect(meshSnapshot));
-  };
+  return dispatch =>
+    dispatch(
+      freezeFace(meshSnapshot => {
+        // A degenerate mesh must throw here, before a selector derives a plan from it.
+        computeGuidance(decodeMeshSnapshot(meshSnapshot).vertices);
+        dispatch(applyAutoCorrect(meshSnapshot));
+      }),
+    );
 }
 
 export function startPainting(): StoreThunk<Promise<void>> {
-  return async dispatch => {
-    if (await dispatch(freezeFace())) {
-      dispatch(updateDisplay({ scope: 'live', displayMode: 'map' }));
-      dispatch(openSheet('paint'));
-    }
-  };
+  return dispatch =>
+    dispatch(
+      freezeFace(() => {
+        dispatch(updateDisplay({ scope: 'live', displayMode: 'map' }));
+        dispatch(openSheet('paint'));
+      }),
+    );
 }
 
 /** Shows one principle on Live View's face without changing the draft. */

@@ -16,9 +16,12 @@ let faceTracker;
 let store;
 const getDraftGuidance = () => selectDraftGuidance(store.getState());
 
-async function paintItem(id) {
-  const meshSnapshot = await store.dispatch(freezeFace());
-  store.dispatch(addManualItem({ item: createManualItem(id), meshSnapshot }));
+function paintItem(id) {
+  return store.dispatch(
+    freezeFace(meshSnapshot =>
+      store.dispatch(addManualItem({ item: createManualItem(id), meshSnapshot })),
+    ),
+  );
 }
 
 beforeEach(async () => {

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { durationsMs } from '../../config/theme';
 import {
   getVertexPoint,
@@ -23,13 +23,17 @@ const INITIAL_PROGRESS = 0.3;
 /** Reveals its children from the top of the face to the bottom. */
 export function SweepClip({ mesh, sweepCount, children }: SweepClipProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const [progress, setProgress] = useState(1);
+  const [sweep, setSweep] = useState({ count: sweepCount, progress: 1 });
   const previousCount = useRef(sweepCount);
-  useLayoutEffect(() => {
-    const isSweepDue = sweepCount > previousCount.current && !isMotionReduced;
+  const durationMs = sweepCount > 0 && !isMotionReduced ? durationsMs.long : 0;
+  useEffect(() => {
+    const isNewPlan = sweepCount !== previousCount.current;
     previousCount.current = sweepCount;
-    return runTransition(isSweepDue ? durationsMs.long : 0, setProgress);
-  }, [sweepCount, isMotionReduced]);
+    return runTransition(isNewPlan ? durationMs : 0, value =>
+      setSweep({ count: sweepCount, progress: value }),
+    );
+  }, [sweepCount, durationMs]);
+  const progress = sweep.count === sweepCount || durationMs === 0 ? sweep.progress : 0;
 
   if (progress === 1) {
     return <>{children}</>;

@@ -90,7 +90,7 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
       <GestureDetector gesture={dragGesture}>
         <View style={styles.header}>
           <View style={[styles.handle, isSidePanel && styles.hidden]} />
-          {isContentDue && header}
+          {header}
         </View>
       </GestureDetector>
       {isContentDue && children}

@@ -1,6 +1,5 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import * as v from 'valibot';
-import { memoiseByReference } from '../memoiseByReference';
 import { assertValidVertices, COORDINATE_COUNT, type MeshFrame } from './meshFrame';
 import { VERTEX_COUNT } from './topology';
 
@@ -43,15 +42,23 @@ export function decodeVertices(verticesBase64: string): Float32Array {
   return new Float32Array(toByteArray(verticesBase64).buffer);
 }
 
-export function encodeMeshFrame({ vertices, ...metadata }: MeshFrame): MeshSnapshot {
-  return { ...metadata, verticesBase64: encodeVertices(vertices) };
+const decodedFrames = new WeakMap<MeshSnapshot, MeshFrame>();
+
+export function encodeMeshFrame(frame: MeshFrame): MeshSnapshot {
+  const { vertices, ...metadata } = frame;
+  const snapshot = { ...metadata, verticesBase64: encodeVertices(vertices) };
+  decodedFrames.set(snapshot, frame);
+  return snapshot;
 }
 
 /** Returns the same `MeshFrame` for the same `snapshot` object. Throws on invalid vertices. */
-export const decodeMeshSnapshot = memoiseByReference(
-  ({ verticesBase64, ...metadata }: MeshSnapshot): MeshFrame => {
-    const vertices = decodeVertices(verticesBase64);
-    assertValidVertices(vertices);
-    return { ...metadata, vertices };
-  },
-);
+export function decodeMeshSnapshot(snapshot: MeshSnapshot): MeshFrame {
+  let frame = decodedFrames.get(snapshot);
+  if (!frame) {
+    const { verticesBase64, ...metadata } = snapshot;
+    frame = { ...metadata, vertices: decodeVertices(verticesBase64) };
+    assertValidVertices(frame.vertices);
+    decodedFrames.set(snapshot, frame);
+  }
+  return frame;
+}

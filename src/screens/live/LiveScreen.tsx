@@ -1,29 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ReviewStage } from '../../components/review/ReviewStage';
 import { SheetHost } from '../../components/sheet/SheetHost';
-import { StageToolbar } from '../../components/stage/StageToolbar';
-import { StreamingIndicator } from '../../components/StreamingIndicator';
+import { useValueAfterPaint } from '../../hooks/useAfterPaint';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { useWakeLock } from '../../hooks/useWakeLock';
-import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { closeSheet } from '../../store/slices/liveSlice';
+import { useStoreSelector } from '../../store/hooks';
 import { CameraProblem, isCameraProblem } from './CameraProblem';
-import { ConcordanceSheet } from './concordance/ConcordanceSheet';
-import { DraftPanel } from './DraftPanel';
-import { LiveControls } from './LiveControls';
-import { LiveHint } from './LiveHint';
-import { LiveToolbar } from './LiveToolbar';
-import { OverlaySheet } from './overlay/OverlaySheet';
-import { PaintSheet } from './paint/PaintSheet';
-import { PaintToolbar } from './paint/PaintToolbar';
+import { LiveChrome } from './LiveChrome';
 import { usePaintHandlers } from './paint/usePaintHandlers';
 import { useCameraPermission } from './useCameraPermission';
 import { hasUsableFace, useFaceTracking } from './useFaceTracking';
 
 export function LiveScreen(): ReactElement {
-  const dispatch = useStoreDispatch();
   const { CameraView, cameraPermission } = useServices();
   const activeSheet = useStoreSelector(state => state.live.activeSheet);
   const isInBackground = useStoreSelector(state => state.shell.isInBackground);
@@ -36,12 +26,12 @@ export function LiveScreen(): ReactElement {
   } = useFaceTracking(isActive && permission === 'granted');
   useWakeLock(isActive && hasUsableFace(trackingStatus));
   const [toolbarSize, onToolbarLayout] = useLayoutSize();
-  const [controlsSize, onControlsLayout] = useLayoutSize();
   const paintHandlers = usePaintHandlers();
-  const onClose = useCallback(() => dispatch(closeSheet()), [dispatch]);
 
   const status = permission === 'denied' ? permission : trackingStatus;
-  const isPainting = activeSheet === 'paint';
+  // The panel follows one frame after a new plan's patches, so that it does not delay them.
+  const delayedSheet = useValueAfterPaint(activeSheet);
+  const shownSheet = activeSheet === 'panel' ? delayedSheet : activeSheet;
   return (
     <SheetHost>
       <ReviewStage
@@ -51,7 +41,7 @@ export function LiveScreen(): ReactElement {
         picture={permission === 'granted' && <CameraView isActive={isActive} />}
         topInset={toolbarSize?.height}
         isInert={isCameraProblem(status)}
-        paintHandlers={isPainting ? paintHandlers : undefined}
+        paintHandlers={activeSheet === 'paint' ? paintHandlers : undefined}
       />
       {isCameraProblem(status) ? (
         <CameraProblem
@@ -59,18 +49,12 @@ export function LiveScreen(): ReactElement {
           onResolve={status === 'denied' ? () => cameraPermission.openSettings() : restartTracker}
         />
       ) : (
-        <>
-          <StageToolbar onLayout={onToolbarLayout}>
-            {isPainting ? <PaintToolbar /> : <LiveToolbar status={status} />}
-            <StreamingIndicator />
-          </StageToolbar>
-          <LiveHint status={status} frames={frames} bottomInset={controlsSize?.height} />
-          {activeSheet === null && <LiveControls status={status} onLayout={onControlsLayout} />}
-          {activeSheet === 'panel' && <DraftPanel status={status} onClose={onClose} />}
-          {activeSheet === 'paint' && <PaintSheet onClose={onClose} />}
-          {activeSheet === 'overlay' && <OverlaySheet onClose={onClose} />}
-          {activeSheet === 'concordance' && <ConcordanceSheet frames={frames} onClose={onClose} />}
-        </>
+        <LiveChrome
+          frames={frames}
+          activeSheet={shownSheet}
+          status={status}
+          onToolbarLayout={onToolbarLayout}
+        />
       )}
     </SheetHost>
   );

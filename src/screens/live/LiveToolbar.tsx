@@ -16,6 +16,7 @@ import { useFreezeControl } from './useFreezeControl';
 
 interface LiveToolbarProps {
   status: keyof typeof STATUS_CHIPS;
+  isSheetOpen: boolean;
 }
 
 const STATUS_CHIPS = {
@@ -27,9 +28,8 @@ const STATUS_CHIPS = {
 } satisfies Partial<Record<LiveStatus, object>>;
 
 /** The content of Live View's `StageToolbar`. */
-export function LiveToolbar({ status }: LiveToolbarProps): ReactElement {
+export function LiveToolbar({ status, isSheetOpen }: LiveToolbarProps): ReactElement {
   const dispatch = useStoreDispatch();
-  const isSheetOpen = useStoreSelector(state => state.live.activeSheet !== null);
   const hasGuidance = useStoreSelector(state => selectGuidance(state, 'live').length > 0);
   const freezeControl = useFreezeControl(status);
   const { isNarrow } = useSheetHost();
