@@ -16,10 +16,10 @@ import {
   setDevOption,
   test,
 } from './support/app';
+import { expectNoAxeViolations } from './support/accessibility';
 import { installHeadset, selectPanelTarget } from './support/headset';
 import {
   countPixels,
-  expectNoAxeViolations,
   getHeading,
   openViewer,
   submitPairingForm,

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { colord } from 'colord';
 import { PNG } from 'pngjs';
 import { expect, pressButton, test } from './app';
@@ -43,9 +42,4 @@ export async function countPixels(locator, screenshotName, colour, tolerance = 1
     count += Number(distance <= tolerance);
   }
   return count;
-}
-
-export async function expectNoAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
