@@ -28,6 +28,9 @@ function layOutViews() {
 async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+  // A sheet, and then its content, mounts after a paint.
+  act(() => jest.advanceTimersByTime(20));
+  act(() => jest.advanceTimersByTime(20));
   layOutViews();
 }
 

@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import { PNG } from 'pngjs';
-import { expect, pressButton, test } from './app';
+import { pressButton, test } from './app';
 
 export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 

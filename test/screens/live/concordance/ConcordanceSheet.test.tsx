@@ -49,6 +49,8 @@ async function renderSheet(trackedFrame, settings = {}) {
   fireEvent(screen.UNSAFE_getByType(View), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
   });
+  // A sheet mounts its content after the first paint.
+  act(() => jest.advanceTimersByTime(20));
   return { store, frames };
 }
 
