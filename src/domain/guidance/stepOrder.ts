@@ -19,12 +19,15 @@ function isNatural(item: Guidance): boolean {
 function getRank(item: Guidance): number {
   const isManual = item.source === 'manual';
   if (isNatural(item)) {
-    return NATURAL_RANK + Number(isManual);
+    return isManual ? NATURAL_RANK : NATURAL_RANK + 1;
   }
   return isManual ? MANUAL_RANK : APPLICATION_ORDER.indexOf(item.productCategory);
 }
 
-/** Returns automatic items in application order, then manual items, then mint. Ties keep order. */
+/**
+ * Returns automatic items in application order, then manual items, then mint items (manual ones
+ * first). The sort is stable.
+ */
 export function sortGuidance(items: readonly Guidance[]): Guidance[] {
   return [...items].sort((first, second) => getRank(first) - getRank(second));
 }

@@ -52,7 +52,7 @@ describe('the order shown', () => {
     );
   });
 
-  test('manual items follow the lips, oldest first, and a manual mint item is last', () => {
+  test('manual items follow the lips, oldest first, and precede automatic mint items', () => {
     const guidance = computeGuidance(createReplayVertices(), [
       createManualItem('mint', 'keepNatural'),
       createManualItem('older', 'warm'),
@@ -60,7 +60,7 @@ describe('the order shown', () => {
     ]);
     const { numberedItems, naturalItems } = splitSteps(guidance);
     expect(listIds(numberedItems).slice(-3)).toEqual(['lips-warm', 'older', 'newer']);
-    expect(listIds(naturalItems)).toEqual(['foreheadEdge-keepNatural', 'mint']);
+    expect(listIds(naturalItems)).toEqual(['mint', 'foreheadEdge-keepNatural']);
     expect([...numberedItems, ...naturalItems]).toEqual(guidance);
   });
 });
