@@ -21,44 +21,45 @@ const CHART_HIGHLIGHTS: PaintTable = {
 
 /** The face in view may have any tone, so each of these is lighter than the lightest skin. */
 const CAMERA_HIGHLIGHTS: PaintTable = {
-  light: ['#FFF7EC', 0.46],
-  medium: ['#FFE8C6', 0.33],
-  tan: ['#FFE7BE', 0.29],
-  deep: ['#FFE7BE', 0.24],
-  veryDeep: ['#FFE7BE', 0.21],
+  light: ['#FFF5E6', 0.38],
+  medium: ['#FFE7BE', 0.25],
+  tan: ['#FFE7BE', 0.22],
+  deep: ['#FFE7BE', 0.19],
+  veryDeep: ['#FFE7BE', 0.18],
 };
 
 const CHART_CONTOURS: PaintTable = {
-  light: ['#8F5A42', 0.44],
-  medium: ['#63351D', 0.46],
-  tan: ['#421D0C', 0.5],
-  deep: ['#220C04', 0.54],
+  light: ['#8F5A42', 0.36],
+  medium: ['#63351D', 0.38],
+  tan: ['#421D0C', 0.42],
+  deep: ['#220C04', 0.48],
   veryDeep: ['#0C0301', 0.58],
 };
 
 /** Each of these is darker than the deepest skin. */
 const CAMERA_CONTOURS: PaintTable = {
-  light: ['#380E00', 0.22],
-  medium: ['#360D00', 0.29],
-  tan: ['#300B00', 0.36],
-  deep: ['#200700', 0.43],
+  light: ['#380E00', 0.18],
+  medium: ['#360D00', 0.23],
+  tan: ['#300B00', 0.3],
+  deep: ['#200700', 0.38],
   veryDeep: ['#120300', 0.46],
 };
 
+/** A dense pigment at a low opacity tints the skin and keeps its shadows; a pale one would glow. */
 const BLUSHES: PaintTable = {
-  light: ['#EE6478', 0.33],
-  medium: ['#E0525E', 0.35],
-  tan: ['#D94842', 0.35],
-  deep: ['#C23640', 0.33],
-  veryDeep: ['#AE283A', 0.31],
+  light: ['#E03E5C', 0.21],
+  medium: ['#CE2C3E', 0.22],
+  tan: ['#CC2C28', 0.24],
+  deep: ['#B82236', 0.24],
+  veryDeep: ['#A61A32', 0.25],
 };
 
 const LIP_TINTS: PaintTable = {
-  light: ['#D42F42', 0.44],
-  medium: ['#B32226', 0.46],
-  tan: ['#A81A1F', 0.47],
-  deep: ['#961328', 0.46],
-  veryDeep: ['#8A101D', 0.46],
+  light: ['#C4203A', 0.33],
+  medium: ['#96161C', 0.4],
+  tan: ['#901219', 0.42],
+  deep: ['#800C28', 0.46],
+  veryDeep: ['#7C0A18', 0.46],
 };
 
 const SOFTEN_OPACITY_RATIO = 0.62;

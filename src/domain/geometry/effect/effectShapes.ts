@@ -26,7 +26,7 @@ export interface EffectSpot {
 const MAJOR_RADIUS = 3.25;
 const MINOR_RADIUS = 2.7;
 /** How far blending carries a product past its vertices, as a share of the face's height. */
-const BLEND_DEVIATION_RATIO = 0.028;
+const BLEND_DEVIATION_RATIO = 0.033;
 
 const LIP_VERTEX_IDS = new Set(getRegionVertexIds('lips'));
 
