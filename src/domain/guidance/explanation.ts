@@ -28,10 +28,12 @@ function explainRatio(effect: Effect, measurement: RatioMeasurement): Explanatio
   const { ratio } = phrases;
   const target = RATIO_TARGETS[ratioDef.target];
   // A label has the form "<numerator> to <denominator>".
-  const [solidName, dashedName = ratio.unnamedLine] = ratioDef.label.toLowerCase().split(' to ');
-  const lineKey = `${ratio.solidLine} ${solidName}. ${ratio.dashedLine} ${dashedName}.`;
+  const [numerator, denominator = ratio.unnamedLine] = ratioDef.label.toLowerCase().split(' to ');
+  const definition = ratio.definition
+    .replace('{numerator}', numerator)
+    .replace('{denominator}', denominator);
   return {
-    summary: `${lineKey} ${getFinding(ratio.findings, effect)}`,
+    summary: `${definition} ${getFinding(ratio.findings, effect)}`,
     figures: [
       { label: ratio.measuredLabel, value: value.toFixed(3) },
       { label: `${target.symbol} ${ratio.guideLabel}`, value: target.value.toFixed(3) },

@@ -20,7 +20,7 @@ describe('explainGuidance', () => {
     const measurement = { kind: 'ratio', ratioDef, value: 1.7, deviationPercent: 5.068 } as const;
     expect(explainGuidance({ ...findItem('temple-recede'), measurement })).toEqual({
       summary: expect.stringMatching(
-        /^Solid line: temple width\. Dashed line: bridge-to-chin length\. .*shorter/,
+        /temple width \(solid line\) ÷ bridge-to-chin length \(dashed line\)\. It is above/,
       ),
       figures: [
         { label: 'Measured ratio', value: '1.700' },
