@@ -4,21 +4,22 @@ import { REFERENCE_VERTICES } from '../mesh/referenceFace';
 import { NEIGHBOUR_VERTEX_IDS, VERTEX_COUNT } from '../mesh/topology';
 import { formatUnits, UNIT_TOKENS, UNITS_PER_POINT } from './pathUnits';
 
-/** Stands for a move command in a sequence of vertex IDs. */
-const MOVE_INDEX = VERTEX_COUNT;
+/** Ends a polyline in a sequence of vertex IDs. */
+const TERMINATOR = -1;
 
-/** Returns polylines, each after a `MOVE_INDEX`, that cover every quad edge exactly once. */
+/** Returns polylines, each followed by `TERMINATOR`, that cover every quad edge exactly once. */
 function buildEdgeSequence(): number[] {
   const unusedNeighbours = NEIGHBOUR_VERTEX_IDS.map(vertexIds => [...vertexIds]);
   const sequence: number[] = [];
   const appendPolyline = (startId: number): void => {
-    sequence.push(MOVE_INDEX, startId);
+    sequence.push(startId);
     for (let vertexId = startId; unusedNeighbours[vertexId].length > 0;) {
       const nextId = unusedNeighbours[vertexId].pop()!;
       unusedNeighbours[nextId].splice(unusedNeighbours[nextId].indexOf(vertexId), 1);
       sequence.push(nextId);
       vertexId = nextId;
     }
+    sequence.push(TERMINATOR);
   };
   // A polyline must end at each vertex of odd degree, so starting there gives the fewest.
   unusedNeighbours.forEach((vertexIds, vertexId) => {
@@ -36,26 +37,30 @@ function buildEdgeSequence(): number[] {
 
 const EDGE_SEQUENCE = buildEdgeSequence();
 
-/** Returns `EDGE_SEQUENCE` without the edges that touch a hidden vertex. */
-const getVisibleSequence = memoiseByReference((visibility: Uint8Array): number[] => {
-  const source = EDGE_SEQUENCE;
-  const moveIndex = MOVE_INDEX;
-  const sequence: number[] = [];
-  let length = 0;
-  let runLength = 0;
-  for (let index = 0, count = source.length; index < count; index++) {
-    const vertexId = source[index];
-    if (vertexId === moveIndex || visibility[vertexId] === 0) {
-      runLength = 0;
-    } else if (++runLength >= 2) {
-      if (runLength === 2) {
-        sequence[length++] = moveIndex;
-        sequence[length++] = source[index - 1];
-      }
-      sequence[length++] = vertexId;
+/** For each vertex, the indices at which it occurs in `EDGE_SEQUENCE`. */
+const SEQUENCE_INDICES = NEIGHBOUR_VERTEX_IDS.map((): number[] => []);
+EDGE_SEQUENCE.forEach((vertexId, index) => SEQUENCE_INDICES[vertexId]?.push(index));
+
+const VERTEX_FLAGS = Uint8Array.from(EDGE_SEQUENCE, vertexId => Number(vertexId !== TERMINATOR));
+
+/** Splits `EDGE_SEQUENCE` at hidden vertices. It loops over those alone, as most are visible. */
+const getVisiblePolylines = memoiseByReference((visibility: Uint8Array): number[][] => {
+  const flags = VERTEX_FLAGS.slice();
+  for (let id = visibility.indexOf(0); id >= 0; id = visibility.indexOf(0, id + 1)) {
+    const indices = SEQUENCE_INDICES[id];
+    for (let index = 0; index < indices.length; index++) {
+      flags[indices[index]] = 0;
     }
   }
-  return sequence;
+  const polylines: number[][] = [];
+  for (let start = flags.indexOf(1); start >= 0;) {
+    const end = flags.indexOf(0, start);
+    if (end - start > 1) {
+      polylines.push(EDGE_SEQUENCE.slice(start, end));
+    }
+    start = flags.indexOf(1, end);
+  }
+  return polylines;
 });
 
 /** Mean edge length, in metres, below which a vertex belongs to the rim of a feature. */
@@ -74,23 +79,25 @@ export const hideFineVertices = memoiseByReference((visibility: Uint8Array): Uin
   visibility.map((flag, vertexId) => flag & COARSE_VERTEX_FLAGS[vertexId]),
 );
 
-const VERTEX_TOKENS = Array.from({ length: VERTEX_COUNT + 1 }, () => 'M');
-
 /** Returns the quad edges between visible vertices as one path in path units. */
 export function buildWireframePath(points: Float32Array, visibility: Uint8Array): string {
   // Local bindings avoid a module lookup in each iteration.
   const unitTokens = UNIT_TOKENS;
   const unitsPerPoint = UNITS_PER_POINT;
-  const tokens = VERTEX_TOKENS;
-  for (let vertexId = 0, offset = 0, count = VERTEX_COUNT; vertexId < count; vertexId++) {
-    const x = (points[offset++] * unitsPerPoint) | 0;
-    const y = (points[offset++] * unitsPerPoint) | 0;
+  const tokens = new Array<string>(VERTEX_COUNT);
+  for (let vertexId = 0, count = VERTEX_COUNT; vertexId < count; vertexId++) {
+    const x = (points[vertexId * 2] * unitsPerPoint) | 0;
+    const y = (points[vertexId * 2 + 1] * unitsPerPoint) | 0;
     tokens[vertexId] = (unitTokens[x] ?? formatUnits(x)) + (unitTokens[y] ?? formatUnits(y));
   }
-  const sequence = getVisibleSequence(visibility);
-  const parts = new Array<string>(sequence.length);
-  for (let index = 0, count = sequence.length; index < count; index++) {
-    parts[index] = tokens[sequence[index]];
+  const polylines = getVisiblePolylines(visibility);
+  let path = '';
+  for (let polylineIndex = 0; polylineIndex < polylines.length; polylineIndex++) {
+    const vertexIds = polylines[polylineIndex];
+    path += 'M';
+    for (let index = 0, count = vertexIds.length; index < count; index++) {
+      path += tokens[vertexIds[index]];
+    }
   }
-  return parts.join('');
+  return path;
 }

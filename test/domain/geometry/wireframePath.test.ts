@@ -38,6 +38,12 @@ test('buildWireframePath omits exactly the edges that touch a hidden vertex', ()
   expect(listDrawnEdges(visibility)).toEqual(listQuadEdges(visibility));
 });
 
+test('buildWireframePath returns an empty path when no edge is visible', () => {
+  const visibility = new Uint8Array(VERTEX_COUNT);
+  visibility[0] = 1;
+  expect(buildWireframePath(POINTS, visibility)).toBe('');
+});
+
 test('buildWireframePath formats off-screen coordinates', () => {
   const points = parseSubpaths(
     buildWireframePath(POINTS, new Uint8Array(VERTEX_COUNT).fill(1)),
