@@ -3,7 +3,7 @@ import type { SkinTone } from '../domain/settings/skinTone';
 import { skinColours } from './theme';
 
 /** A gradient over the bounding box of the shape that it fills. */
-export interface ChartGradient {
+interface ChartGradient {
   direction: 'outward' | 'down' | 'right';
   stops: [offset: number, colour: string, opacity?: number][];
 }
@@ -20,7 +20,7 @@ const TONE_COLOURS = {
     shadow: '#C98F75',
     crease: '#8C5140',
     flush: '#EE9C90',
-    shine: '#FFFAF5',
+    shine: '#FFFFFF',
     lips: ['#DB9189', '#CB7A75', '#B0605E'],
     hair: ['#94653F', '#523321', '#2E1A10'],
     iris: ['#8D8A55', '#5C7566', '#26332F'],

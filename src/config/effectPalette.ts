@@ -12,11 +12,11 @@ type PaintTable = Record<SkinTone, ProductPaint>;
 
 /** The chart has the chosen tone, so its highlights can be true bronze and copper. */
 const CHART_HIGHLIGHTS: PaintTable = {
-  light: ['#FFF9F2', 0.66],
-  medium: ['#FFE8CB', 0.58],
-  tan: ['#F7CB94', 0.52],
-  deep: ['#DDA06B', 0.48],
-  veryDeep: ['#C07F54', 0.46],
+  light: ['#FFF9F2', 0.54],
+  medium: ['#FFE8CB', 0.42],
+  tan: ['#F7CB94', 0.38],
+  deep: ['#DDA06B', 0.35],
+  veryDeep: ['#C07F54', 0.34],
 };
 
 /** The face in view may have any tone, so each of these is lighter than the lightest skin. */
@@ -33,7 +33,7 @@ const CHART_CONTOURS: PaintTable = {
   medium: ['#63351D', 0.38],
   tan: ['#421D0C', 0.42],
   deep: ['#220C04', 0.48],
-  veryDeep: ['#0C0301', 0.58],
+  veryDeep: ['#0C0301', 0.48],
 };
 
 /** Each of these is darker than the deepest skin. */
