@@ -1,4 +1,5 @@
 import { mat4 } from 'gl-matrix';
+import { createFrontalFrame } from '../../src/domain/geometry/frontalFrame';
 import { projectMesh } from '../../src/domain/geometry/projectedMesh';
 import { UNITS_PER_POINT } from '../../src/domain/geometry/pathUnits';
 import { IDENTITY_VIEWPORT } from '../../src/domain/geometry/viewport';
@@ -23,6 +24,17 @@ export function createCameraFrame({
 
 export function createProjectedMesh(frameOptions = {}, viewOptions = {}) {
   return projectMesh(createCameraFrame(frameOptions), { ...PHONE_VIEW, ...viewOptions });
+}
+
+/** Returns `face1` in the middle of a 390×844 view, about 340 points tall at `scale` 1. */
+export function createOrthographicMesh({ mirror = false, yawRadians = 0, ...viewport } = {}) {
+  const framing = { width: 5, height: 2.5, offsetY: 0 };
+  const { frame, projection } = createFrontalFrame(createReplayVertices(), framing);
+  const transform = mat4.rotateY([], frame.transform, yawRadians);
+  return projectMesh(
+    { frame: { ...frame, transform }, projection },
+    { ...PHONE_VIEW, mirror, viewport: { ...IDENTITY_VIEWPORT, ...viewport } },
+  );
 }
 
 /** Returns the points of each subpath of a path in path units, in view points. */

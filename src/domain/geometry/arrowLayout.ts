@@ -4,14 +4,14 @@ import { memoiseByReference } from '../memoiseByReference';
 import { formatPoint } from './pathUnits';
 import { isArrowShown } from './planGroups';
 import { computeMarkScale, getVertexPoint, type ProjectedMesh } from './projectedMesh';
-import type { Point } from './shapes';
+import { measurePointDistance, type Point } from './shapes';
 
 export interface Badge extends Point {
   item: Guidance;
   stepNumber: number;
 }
 
-export interface ArrowLayout {
+interface ArrowLayout {
   /** Every shaft and head, in path units. */
   path: string;
   /** In view points; no two overlap. */
@@ -26,24 +26,24 @@ const MIN_MARK_SCALE = 0.8;
 export const BADGE_RADIUS = 9;
 const HEAD_LENGTH = 6;
 const HEAD_HALF_WIDTH = 3.6;
-/** A badge backs away from a short arrow until this much lies between its centre and the tip. */
+/** Minimum distance from a badge's centre to its arrow's tip. */
 const MIN_BADGE_TO_TIP = 25;
 const BADGE_GAP = 1.5;
 /** Several `arrowTo` vertices lie on their patch's outline, so the drawn tip stops short of them. */
-const AUTOMATIC_ARROW_REACH = 0.88;
+const AUTOMATIC_LENGTH_RATIO = 0.88;
 
 const getCachedArrows = memoiseByReference(getArrows);
 
 /** Moves `badge` straight away from the first badge that it overlaps, until it overlaps none. */
-function separateBadge(badge: Badge, placedBadges: readonly Badge[], spacing: number): void {
+function separateBadge(badge: Badge, existingBadges: readonly Badge[], spacing: number): void {
   const overlapsBadge = (other: Point): boolean =>
     (badge.x - other.x) ** 2 + (badge.y - other.y) ** 2 < spacing * spacing;
-  const obstacle = placedBadges.find(overlapsBadge);
-  if (obstacle) {
-    const angle = Math.atan2(badge.y - obstacle.y, badge.x - obstacle.x);
-    for (let distance = spacing + 0.01; placedBadges.some(overlapsBadge); distance += 2) {
-      badge.x = obstacle.x + Math.cos(angle) * distance;
-      badge.y = obstacle.y + Math.sin(angle) * distance;
+  const overlappedBadge = existingBadges.find(overlapsBadge);
+  if (overlappedBadge) {
+    const angle = Math.atan2(badge.y - overlappedBadge.y, badge.x - overlappedBadge.x);
+    for (let distance = spacing + 0.01; existingBadges.some(overlapsBadge); distance += 2) {
+      badge.x = overlappedBadge.x + Math.cos(angle) * distance;
+      badge.y = overlappedBadge.y + Math.sin(angle) * distance;
     }
   }
 }
@@ -67,12 +67,12 @@ export function layOutArrows(
     arrows.forEach((arrow, arrowIndex) => {
       const tail = getVertexPoint(mesh, arrow[0]);
       const target = getVertexPoint(mesh, arrow[1]);
-      const reach = item.source === 'auto' ? AUTOMATIC_ARROW_REACH : 1;
+      const lengthRatio = item.source === 'auto' ? AUTOMATIC_LENGTH_RATIO : 1;
       const tip = {
-        x: tail.x + (target.x - tail.x) * reach,
-        y: tail.y + (target.y - tail.y) * reach,
+        x: tail.x + (target.x - tail.x) * lengthRatio,
+        y: tail.y + (target.y - tail.y) * lengthRatio,
       };
-      const length = Math.hypot(tip.x - tail.x, tip.y - tail.y) || 1;
+      const length = measurePointDistance(tail, tip) || 1;
       const unitX = (tip.x - tail.x) / length;
       const unitY = (tip.y - tail.y) / length;
       const baseX = tip.x - unitX * headLength;

@@ -10,7 +10,7 @@ export interface Framing {
   offsetY: number;
 }
 
-export const PORTRAIT_FRAMING: Framing = { width: 1.7, height: 1.7, offsetY: 0.08 };
+const PORTRAIT_FRAMING: Framing = { width: 1.7, height: 1.7, offsetY: 0.08 };
 
 const CAMERA_DISTANCE_METRES = 0.4;
 

@@ -1,7 +1,7 @@
 import type { Guidance } from '../guidance/guidanceSchema';
 import { BADGE_RADIUS, layOutArrows } from './arrowLayout';
 import type { ProjectedMesh } from './projectedMesh';
-import type { Point } from './shapes';
+import { measurePointDistance, type Point } from './shapes';
 import { findNearestVertex } from './vertexLookup';
 
 /** Returns the item whose numbered badge lies under `point`. */
@@ -12,9 +12,8 @@ export function findBadgeItem(
   point: Point,
 ): Guidance | undefined {
   const { badges, markScale } = layOutArrows(mesh, guidance, selectedIds);
-  return badges.find(
-    badge => Math.hypot(badge.x - point.x, badge.y - point.y) <= (BADGE_RADIUS + 1) * markScale,
-  )?.item;
+  return badges.find(badge => measurePointDistance(badge, point) <= (BADGE_RADIUS + 1) * markScale)
+    ?.item;
 }
 
 /** Returns the topmost item whose patch lies under `point`. */

@@ -111,8 +111,8 @@ export function thinLabels(
   const isLabelled = new Uint8Array(VERTEX_COUNT);
   const labels: VertexLabel[] = [];
 
-  /** Without a `gap` the label is placed whatever it overlaps. */
-  function placeLabel(vertexId: number, direction: number, clearance: number, gap?: number): void {
+  /** Without a `gap` the label is inserted whatever it overlaps. */
+  function insertLabel(vertexId: number, direction: number, clearance: number, gap?: number): void {
     const width = fontSize * LABEL_WIDTHS[vertexId];
     const offsetX = DIRECTIONS_X[direction] * (clearance + width / 2);
     const offsetY = DIRECTIONS_Y[direction] * (clearance + height / 2);
@@ -125,12 +125,12 @@ export function thinLabels(
     }
   }
 
-  function placeVisibleLabels(vertexIds: readonly number[], gap: number): void {
+  function insertVisibleLabels(vertexIds: readonly number[], gap: number): void {
     const directionCount = detail === 1 ? DIRECTIONS_X.length : 1;
     for (const vertexId of vertexIds) {
       for (let direction = 0; direction < directionCount && !isLabelled[vertexId]; direction++) {
         if (visibility[vertexId]) {
-          placeLabel(vertexId, direction, VERTEX_CLEARANCE, gap);
+          insertLabel(vertexId, direction, VERTEX_CLEARANCE, gap);
         }
       }
     }
@@ -140,16 +140,16 @@ export function thinLabels(
   const sideCount = selectedVertexIds.length <= MAX_ARRANGED_SELECTION ? 4 : 0;
   for (const vertexId of selectedVertexIds) {
     for (let direction = 0; direction < sideCount && !isLabelled[vertexId]; direction++) {
-      placeLabel(vertexId, direction, selectionClearance, fontSize * MIN_GAP);
+      insertLabel(vertexId, direction, selectionClearance, fontSize * MIN_GAP);
     }
     if (!isLabelled[vertexId]) {
-      placeLabel(vertexId, 0, selectionClearance);
+      insertLabel(vertexId, 0, selectionClearance);
     }
   }
   if (showAll) {
     const previousIds = previousLabels.map(label => label.vertexId);
-    placeVisibleLabels(previousIds, fullGap * RETAINED_GAP_RATIO);
-    placeVisibleLabels(PRIORITY_ORDER, fullGap);
+    insertVisibleLabels(previousIds, fullGap * RETAINED_GAP_RATIO);
+    insertVisibleLabels(PRIORITY_ORDER, fullGap);
   }
   return labels;
 }

@@ -12,7 +12,7 @@ export interface OutlineRing {
 }
 
 /** The shape of a patch in topology alone. Fill its rings with the even-odd rule. */
-export interface PatchOutline {
+interface PatchOutline {
   rings: OutlineRing[];
   /** Vertices with no neighbour in the patch; each is drawn as a disc. */
   isolatedVertexIds: number[];

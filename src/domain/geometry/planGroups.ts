@@ -1,6 +1,6 @@
 import type { Guidance, LegendColour } from '../guidance/guidanceSchema';
 
-export type Emphasis = 'normal' | 'selected' | 'dimmed';
+type Emphasis = 'normal' | 'selected' | 'dimmed';
 
 /** Items that look alike and are drawn as one set of paths, to keep the node count low. */
 export interface PatchGroup {
@@ -10,7 +10,7 @@ export interface PatchGroup {
   items: Guidance[];
 }
 
-export function getEmphasis(item: Guidance, selectedIds: readonly string[]): Emphasis {
+function getEmphasis(item: Guidance, selectedIds: readonly string[]): Emphasis {
   if (selectedIds.length === 0) {
     return 'normal';
   }

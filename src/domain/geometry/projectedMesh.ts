@@ -7,7 +7,14 @@ import {
   projectVertices,
   type ViewGeometry,
 } from './projection';
-import { clampValue, computeBounds, type Bounds, type Point, type Size } from './shapes';
+import {
+  clampValue,
+  computeBounds,
+  measurePointDistance,
+  type Bounds,
+  type Point,
+  type Size,
+} from './shapes';
 
 /** One frame in view coordinates; the input of every face layer. */
 export interface ProjectedMesh extends Size {
@@ -32,7 +39,7 @@ function computeVisibility(points: Float32Array, matrix: Matrix4): Uint8Array {
   const isFrontAreaNegative = mat4.determinant(matrix) > 0;
   const visibility = new Uint8Array(VERTEX_COUNT);
   const adjacentQuads = ADJACENT_QUADS;
-  // One front-facing quad settles four vertices, so most quads are never tested.
+  // One front-facing quad marks four vertices visible, so most quads are never tested.
   for (let vertexId = 0; vertexId >= 0; vertexId = visibility.indexOf(0, vertexId + 1)) {
     const quads = adjacentQuads[vertexId];
     for (let quadIndex = quads.length - 1; quadIndex >= 0; quadIndex--) {
@@ -66,7 +73,7 @@ export function projectMesh(
   return { vertices, points, visibility, matrix, width: view.width, height: view.height };
 }
 
-export type MeshProjector = (trackedFrame: TrackedFrame, view: ViewGeometry) => ProjectedMesh;
+type MeshProjector = (trackedFrame: TrackedFrame, view: ViewGeometry) => ProjectedMesh;
 
 /** Returns a `projectMesh` for consecutive frames that refreshes visibility every fourth call. */
 export function createMeshProjector(): MeshProjector {
@@ -88,7 +95,7 @@ export function getVertexPoint({ points }: ProjectedMesh, vertexId: number): Poi
 export function measureFaceHeight(mesh: ProjectedMesh): number {
   const top = getVertexPoint(mesh, LANDMARKS.meshTop);
   const chin = getVertexPoint(mesh, LANDMARKS.menton);
-  return Math.hypot(chin.x - top.x, chin.y - top.y);
+  return measurePointDistance(top, chin);
 }
 
 /**

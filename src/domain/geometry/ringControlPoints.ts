@@ -9,18 +9,18 @@ import type { ProjectedMesh } from './projectedMesh';
 /** Averaging would shrink a shorter ring away from its vertices. */
 const MIN_AVERAGED_EDGE_COUNT = 16;
 
-const measureToNoseTip = (vertexId: number): number =>
+const measureNoseTipDistance = (vertexId: number): number =>
   measureDistance(REFERENCE_VERTICES, vertexId, LANDMARKS.pronasale);
 
 /** Returns the neighbour that lies nearest to the nose tip. */
 const getInwardNeighbour = memoiseByReference((neighbourIds: readonly number[]): number =>
   neighbourIds.reduce((nearestId, vertexId) =>
-    measureToNoseTip(vertexId) < measureToNoseTip(nearestId) ? vertexId : nearestId,
+    measureNoseTipDistance(vertexId) < measureNoseTipDistance(nearestId) ? vertexId : nearestId,
   ),
 );
 
-/** Returns the silhouette vertex in front of a hidden one, or −1 when none is within two edges. */
-function findSilhouetteVertex(hiddenId: number, visibility: Uint8Array): number {
+/** Returns the first visible vertex inward of `hiddenId`, or −1 when none is within two edges. */
+function findVisibleInwardVertex(hiddenId: number, visibility: Uint8Array): number {
   const firstId = getInwardNeighbour(NEIGHBOUR_VERTEX_IDS[hiddenId]);
   const vertexId = visibility[firstId]
     ? firstId
@@ -69,8 +69,8 @@ const getControlVertexIds = memoiseByReference(({ innerIds, outerIds }: OutlineR
   });
 });
 
-/** Moves each control point out of its bend, by as much as averaging and the spline cut it. */
-function offsetShrinkage(controls: readonly number[]): number[] {
+/** Moves each control point outward by the distance that averaging and the spline remove. */
+function compensateShrinkage(controls: readonly number[]): number[] {
   const count = controls.length;
   const result = controls.slice();
   for (let index = 0, previous = count - 4; index < count; previous = index, index += 4) {
@@ -96,10 +96,10 @@ export function projectRing({ points, visibility }: ProjectedMesh, ring: Outline
     let c = vertexIds[index + 2] * 2;
     let d = vertexIds[index + 3] * 2;
     if (visibility[a >> 1] === 0) {
-      a = c = findSilhouetteVertex(a >> 1, visibility) * 2;
+      a = c = findVisibleInwardVertex(a >> 1, visibility) * 2;
     }
     if (visibility[b >> 1] === 0) {
-      b = d = findSilhouetteVertex(b >> 1, visibility) * 2;
+      b = d = findVisibleInwardVertex(b >> 1, visibility) * 2;
     }
     if (a >= 0 && b >= 0) {
       const x = ((points[a] + points[b]) * weight) | 0;
@@ -109,5 +109,5 @@ export function projectRing({ points, visibility }: ProjectedMesh, ring: Outline
       controls.push(x, y, outerX - x, outerY - y);
     }
   }
-  return ring.innerIds.length < MIN_AVERAGED_EDGE_COUNT ? controls : offsetShrinkage(controls);
+  return ring.innerIds.length < MIN_AVERAGED_EDGE_COUNT ? controls : compensateShrinkage(controls);
 }

@@ -19,6 +19,10 @@ export function clampValue(value: number, minimum: number, maximum: number): num
   return Math.min(Math.max(value, minimum), maximum);
 }
 
+export function measurePointDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
 export function getBoundsCentre({ left, top, right, bottom }: Bounds): Point {
   return { x: (left + right) / 2, y: (top + bottom) / 2 };
 }

@@ -1,6 +1,6 @@
 import { ADJACENT_QUADS, LOOPS, VERTEX_COUNT } from '../mesh/topology';
 import { getVertexPoint, type ProjectedMesh } from './projectedMesh';
-import { isPointInPolygon, type Point } from './shapes';
+import { isPointInPolygon, measurePointDistance, type Point } from './shapes';
 
 /** A vertex on the silhouette can be picked from this many points outside the face. */
 const EDGE_TOLERANCE = 4;
@@ -23,7 +23,6 @@ function findNearestVisibleVertex(mesh: ProjectedMesh, { x, y }: Point): number 
 }
 
 function isOnFace(mesh: ProjectedMesh, point: Point, nearestId: number): boolean {
-  const nearestPoint = getVertexPoint(mesh, nearestId);
   const enclosesPoint = (vertexIds: readonly number[]): boolean =>
     isPointInPolygon(
       point,
@@ -31,7 +30,7 @@ function isOnFace(mesh: ProjectedMesh, point: Point, nearestId: number): boolean
     );
   // The silhouette can bulge past the outer loop, and the quads leave the eyes and mouth open.
   return (
-    Math.hypot(point.x - nearestPoint.x, point.y - nearestPoint.y) <= EDGE_TOLERANCE ||
+    measurePointDistance(point, getVertexPoint(mesh, nearestId)) <= EDGE_TOLERANCE ||
     ADJACENT_QUADS[nearestId].some(enclosesPoint) ||
     enclosesPoint(LOOPS.outer)
   );
@@ -64,9 +63,9 @@ export function findVerticesAlongSegment(mesh: ProjectedMesh, start: Point, end:
     for (let vertexId = 0, count = VERTEX_COUNT; vertexId < count; vertexId++) {
       const x = points[vertexId * 2] - startX;
       const y = points[vertexId * 2 + 1] - startY;
-      const advance = (x - currentX) * deltaX + (y - currentY) * deltaY;
-      if (advance > 0 && visibility[vertexId] === 1) {
-        const bisectorProgress = (x * x + y * y - currentSquaredDistance) / (2 * advance);
+      const dotProduct = (x - currentX) * deltaX + (y - currentY) * deltaY;
+      if (dotProduct > 0 && visibility[vertexId] === 1) {
+        const bisectorProgress = (x * x + y * y - currentSquaredDistance) / (2 * dotProduct);
         if (bisectorProgress < exitProgress) {
           nextId = vertexId;
           exitProgress = bisectorProgress;

@@ -13,7 +13,7 @@ interface Technique {
 }
 
 /** The lines of one step, each short enough for one row on a phone. */
-export interface Coaching extends Technique {
+interface Coaching extends Technique {
   shade: string;
 }
 

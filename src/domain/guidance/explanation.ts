@@ -5,7 +5,7 @@ import type { Effect, Guidance, Measurement } from './guidanceSchema';
 import { NOTICES } from './phrases';
 
 /** The content of "Why here?". The first segment is drawn solid and the second dashed. */
-export interface Explanation {
+interface Explanation {
   summary: string;
   figures: { label: string; value: string }[];
   segments: Segment[];

@@ -1,9 +1,9 @@
 import { vec2 } from 'gl-matrix';
 import { computeCentroid } from '../measurement/centroid';
+import { measureFaceWidth } from '../measurement/landmarkDistances';
 import type { Segment } from '../measurement/ratios';
-import { measureDistance } from '../mesh/meshFrame';
 import { REFERENCE_VERTICES } from '../mesh/referenceFace';
-import { LANDMARKS, MIDLINE_VERTEX_IDS, MIRROR_VERTEX_IDS } from '../mesh/topology';
+import { MIDLINE_VERTEX_IDS, MIRROR_VERTEX_IDS } from '../mesh/topology';
 import { hasStrokeOnBothSides } from './arrows';
 import type { Effect } from './guidanceSchema';
 import { parseRegion } from './surfaces';
@@ -29,7 +29,7 @@ const EFFECT_STROKES: Record<Effect, Vector2> = {
 
 const ALL_VERTEX_IDS = [...MIRROR_VERTEX_IDS.keys()];
 
-function getPosition(vertices: Float32Array, vertexId: number): Vector2 {
+function getFrontalPosition(vertices: Float32Array, vertexId: number): Vector2 {
   return [vertices[vertexId * 3], vertices[vertexId * 3 + 1]];
 }
 
@@ -38,7 +38,9 @@ function getStrokeDirection(region: string, effect: Effect): Vector2 {
   const surface = parseRegion(region)?.surface;
   const direction: Vector2 = [...EFFECT_STROKES[effect]];
   if (surface && (effect === 'advance' || effect === 'recede')) {
-    const [from, to] = surface.arrow.map(vertexId => getPosition(REFERENCE_VERTICES, vertexId));
+    const [from, to] = surface.arrow.map(vertexId =>
+      getFrontalPosition(REFERENCE_VERTICES, vertexId),
+    );
     vec2.subtract(direction, to, from);
   }
   vec2.normalize(direction, direction);
@@ -55,7 +57,10 @@ function findNearestId(vertices: Float32Array, candidateIds: number[], point: nu
 }
 
 /** Returns the `vertexIds` that satisfy `predicate`, or all of them when none does. */
-function preferIds(vertexIds: number[], predicate: (vertexId: number) => boolean): number[] {
+function filterIdsWithFallback(
+  vertexIds: number[],
+  predicate: (vertexId: number) => boolean,
+): number[] {
   const preferredIds = vertexIds.filter(predicate);
   return preferredIds.length > 0 ? preferredIds : vertexIds;
 }
@@ -75,27 +80,27 @@ export function computeManualArrow(
   const sideSign = computeCentroid(vertices, selectedIds)[0] < midlineX ? -1 : 1;
   const isMirrored = hasStrokeOnBothSides(region);
   const isCentral = !isMirrored && MIDLINE_VERTEX_IDS.some(id => selection.has(id));
-  const sideIds = preferIds(
+  const sideIds = filterIdsWithFallback(
     selectedIds,
     id => isCentral || (vertices[id * 3] - midlineX) * sideSign >= 0,
   );
 
-  const faceWidth = measureDistance(vertices, LANDMARKS.zygionLeft, LANDMARKS.zygionRight);
+  const faceWidth = measureFaceWidth(vertices);
   const [strokeX, strokeY] = getStrokeDirection(region, effect);
-  const moveAlongStroke = (vertexId: number, length: number): Vector2 => {
-    const [x, y] = getPosition(vertices, vertexId);
+  const computeStrokePosition = (vertexId: number, length: number): Vector2 => {
+    const [x, y] = getFrontalPosition(vertices, vertexId);
     return [x + sideSign * strokeX * length * faceWidth, y + strokeY * length * faceWidth];
   };
 
   const centreId = findNearestId(vertices, sideIds, computeCentroid(vertices, sideIds));
   const tipIds = isMirrored
-    ? preferIds(sideIds, id => selection.has(MIRROR_VERTEX_IDS[id]))
+    ? filterIdsWithFallback(sideIds, id => selection.has(MIRROR_VERTEX_IDS[id]))
     : sideIds;
-  const tipId = findNearestId(vertices, tipIds, moveAlongStroke(centreId, ARROW_LENGTH / 2));
-  const tip = getPosition(vertices, tipId);
-  const tailIds = preferIds(
+  const tipId = findNearestId(vertices, tipIds, computeStrokePosition(centreId, ARROW_LENGTH / 2));
+  const tip = getFrontalPosition(vertices, tipId);
+  const tailIds = filterIdsWithFallback(
     ALL_VERTEX_IDS,
     id => measureFrontalDistance(vertices, id, tip) >= MIN_ARROW_LENGTH * faceWidth,
   );
-  return [findNearestId(vertices, tailIds, moveAlongStroke(tipId, -ARROW_LENGTH)), tipId];
+  return [findNearestId(vertices, tailIds, computeStrokePosition(tipId, -ARROW_LENGTH)), tipId];
 }

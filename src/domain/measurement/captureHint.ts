@@ -1,8 +1,9 @@
 import { glMatrix } from 'gl-matrix';
 import { measureDistance, type MeshFrame } from '../mesh/meshFrame';
 import { LANDMARKS } from '../mesh/topology';
+import { measureLipGap } from './landmarkDistances';
 
-export type CaptureHint = 'faceCamera' | 'relaxMouth';
+type CaptureHint = 'faceCamera' | 'relaxMouth';
 
 const MAX_YAW_RADIANS = glMatrix.toRadian(10);
 const MAX_PITCH_RADIANS = glMatrix.toRadian(15);
@@ -23,7 +24,6 @@ export function getCaptureHint({ transform, vertices }: MeshFrame): CaptureHint 
   if (Math.abs(yaw) > MAX_YAW_RADIANS || Math.abs(pitch) > MAX_PITCH_RADIANS) {
     return 'faceCamera';
   }
-  const lipGap = measureDistance(vertices, LANDMARKS.stomionUpper, LANDMARKS.stomionLower);
   const eyeSpan = measureDistance(vertices, LANDMARKS.exocanthionLeft, LANDMARKS.exocanthionRight);
-  return lipGap > eyeSpan * MAX_MOUTH_OPENING ? 'relaxMouth' : null;
+  return measureLipGap(vertices) > eyeSpan * MAX_MOUTH_OPENING ? 'relaxMouth' : null;
 }

@@ -1,9 +1,10 @@
 import { vec3 } from 'gl-matrix';
-import { measureDistance, type Vector3 } from '../mesh/meshFrame';
+import type { Vector3 } from '../mesh/meshFrame';
 import { REFERENCE_VERTICES } from '../mesh/referenceFace';
 import { getRegionVertexIds, REGION_MAPS } from '../mesh/regionMap';
-import { LANDMARKS, MIDLINE_VERTEX_IDS, MIRROR_VERTEX_IDS, VERTEX_COUNT } from '../mesh/topology';
+import { MIDLINE_VERTEX_IDS, MIRROR_VERTEX_IDS, VERTEX_COUNT } from '../mesh/topology';
 import { computeCentroid } from './centroid';
+import { measureFaceWidth } from './landmarkDistances';
 
 /** The mid-sagittal plane. A direction that a degenerate mesh does not define is the zero vector. */
 export interface MidPlane {
@@ -83,7 +84,7 @@ export function measureMirrorDeviation(
   { normal, forward }: MidPlane,
   region: string,
 ): number | null {
-  const halfWidth = measureDistance(vertices, LANDMARKS.zygionLeft, LANDMARKS.zygionRight) / 2;
+  const halfWidth = measureFaceWidth(vertices) / 2;
   if (halfWidth === 0 || vec3.length(normal) === 0 || vec3.length(forward) === 0) {
     return null;
   }

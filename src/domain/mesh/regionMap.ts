@@ -1,6 +1,6 @@
 import regionMapTable from '../../assets/mesh/regionMap.json';
 
-export interface RegionMap {
+interface RegionMap {
   region: string;
   vertexIds: number[];
   mirrorRegion: string | null;

@@ -25,7 +25,7 @@ const PICTURE_INTERVAL_MS = 20;
 export function LessonCard({ lesson, cardIndex, width, onPress }: LessonCardProps): ReactElement {
   const { title, caption, colour, card } = lesson;
   const height = Math.round(width * PICTURE_HEIGHT_RATIO);
-  const isPictureDue = useAfterPaint(cardIndex * PICTURE_INTERVAL_MS) || cardIndex === 0;
+  const shouldRenderPicture = useAfterPaint(cardIndex * PICTURE_INTERVAL_MS) || cardIndex === 0;
   return (
     <Touchable
       testID="lesson-card"
@@ -35,7 +35,7 @@ export function LessonCard({ lesson, cardIndex, width, onPress }: LessonCardProp
     >
       <View aria-hidden style={{ height }}>
         <StageBackdrop />
-        {isPictureDue && (
+        {shouldRenderPicture && (
           <FaceIllustration width={width} height={height} framing={card.framing}>
             {mesh => (
               <>

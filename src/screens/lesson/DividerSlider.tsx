@@ -44,13 +44,13 @@ export function DividerSlider({ dividerRatio }: DividerSliderProps): ReactElemen
     setRatio(dividerRatio.getValue() + (RATIO_STEPS[command] ?? 0));
 
   // The handle moves under the finger, so the drag is measured in window coordinates.
-  const grabOffset = useRef(0);
+  const pointerOffset = useRef(0);
   const gesture = usePanGesture({
     minDistance: 0,
     onBegin: ({ absoluteX }) => {
-      grabOffset.current = absoluteX - dividerRatio.getValue() * width;
+      pointerOffset.current = absoluteX - dividerRatio.getValue() * width;
     },
-    onUpdate: ({ absoluteX }) => setRatio((absoluteX - grabOffset.current) / width),
+    onUpdate: ({ absoluteX }) => setRatio((absoluteX - pointerOffset.current) / width),
   });
 
   // Spread because React Native's type declarations omit View's `onKeyDown`.

@@ -27,7 +27,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): Reac
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, sizes.screenMargin);
   const isLandscape = size !== null && size.width > size.height * MIN_LANDSCAPE_ASPECT;
 
-  const previewOnFace = (): void => {
+  const startPreview = (): void => {
     dispatch(previewPrinciple(effect, isProductEffect(effect) ? 'effect' : 'map'));
     navigation.popToTop();
   };
@@ -55,7 +55,7 @@ export function LessonScreen({ navigation, route }: ScreenProps<'Lesson'>): Reac
               <Button
                 variant="primary"
                 label="Try it on my face"
-                onPress={previewOnFace}
+                onPress={startPreview}
                 style={styles.readable}
               />
             </View>

@@ -6,7 +6,7 @@ import { computeBounds } from '../../../src/domain/geometry/shapes';
 import { buildLabelPaths, createLabelLayout } from '../../../src/domain/geometry/vertexLabels';
 import { findBrushVertices } from '../../../src/domain/mesh/brush';
 import { LANDMARKS, VERTEX_COUNT } from '../../../src/domain/mesh/topology';
-import { createProjectedMesh } from '../../support/projectedMeshFixture';
+import { createOrthographicMesh } from '../../support/projectionFixtures';
 
 const OPTIONS = { fontSize: 6, selectedVertexIds: [], showAll: true };
 
@@ -21,7 +21,7 @@ describe('thinLabels', () => {
   test.each([4, 6, 12])('overlaps no labels at %i pt and shows more at each zoom', fontSize => {
     let labels = [];
     for (const scale of [1, 2, 3, 5]) {
-      const mesh = createProjectedMesh({ scale, mirror: true });
+      const mesh = createOrthographicMesh({ scale, mirror: true });
       const previousCount = labels.length;
       labels = thinLabels(mesh, { ...OPTIONS, fontSize }, labels);
       const boxes = labels.map(label => ({ ...getLabelCentre(mesh, label), width: label.width }));
@@ -40,12 +40,12 @@ describe('thinLabels', () => {
   });
 
   test('labels over 95% of the vertices at 5×', () => {
-    const labels = thinLabels(createProjectedMesh({ scale: 5 }), OPTIONS);
+    const labels = thinLabels(createOrthographicMesh({ scale: 5 }), OPTIONS);
     expect(new Set(getVertexIds(labels)).size).toBeGreaterThan(0.95 * VERTEX_COUNT);
   });
 
   test('labels no hidden vertex', () => {
-    const mesh = createProjectedMesh({ scale: 5, yawRadians: 0.7 });
+    const mesh = createOrthographicMesh({ scale: 5, yawRadians: 0.7 });
     const visibilities = getVertexIds(thinLabels(mesh, OPTIONS)).map(id => mesh.visibility[id]);
     expect(new Set(visibilities)).toEqual(new Set([1]));
   });
@@ -53,7 +53,9 @@ describe('thinLabels', () => {
   test.each([3, 20])('labels every vertex of a dense selection of radius %i', radius => {
     const selectedVertexIds = findBrushVertices([LANDMARKS.endocanthionLeft], radius);
     const getLabelledIds = showAll =>
-      getVertexIds(thinLabels(createProjectedMesh(), { fontSize: 12, selectedVertexIds, showAll }));
+      getVertexIds(
+        thinLabels(createOrthographicMesh(), { fontSize: 12, selectedVertexIds, showAll }),
+      );
     expect(getLabelledIds(false)).toEqual(selectedVertexIds);
     expect(getLabelledIds(true).slice(0, selectedVertexIds.length)).toEqual(selectedVertexIds);
   });
@@ -62,15 +64,15 @@ describe('thinLabels', () => {
 describe('createLabelLayout', () => {
   test('keeps the same labels while the face jitters and shifts', () => {
     const layOutLabels = createLabelLayout();
-    const expectedLabels = layOutLabels(createProjectedMesh(), OPTIONS);
-    const movedMesh = createProjectedMesh({ yawRadians: 0.01, scale: 1.01, translateY: 37 });
+    const expectedLabels = layOutLabels(createOrthographicMesh(), OPTIONS);
+    const movedMesh = createOrthographicMesh({ yawRadians: 0.01, scale: 1.01, translateY: 37 });
     expect(layOutLabels(movedMesh, OPTIONS)).toEqual(expectedLabels);
   });
 
   test('keeps over 95% of the labels when the head turns', () => {
     const layOutLabels = createLabelLayout();
     const [firstIds, secondIds] = [0, 0.08].map(yawRadians =>
-      getVertexIds(layOutLabels(createProjectedMesh({ yawRadians }), OPTIONS)),
+      getVertexIds(layOutLabels(createOrthographicMesh({ yawRadians }), OPTIONS)),
     );
     const keptIds = firstIds.filter(vertexId => secondIds.includes(vertexId));
     expect(keptIds.length).toBeGreaterThan(0.95 * firstIds.length);
@@ -79,7 +81,7 @@ describe('createLabelLayout', () => {
   test('adds labels on zoom and omits those out of view', () => {
     const layOutLabels = createLabelLayout();
     const [restIds, zoomedIds] = [1, 5].map(scale =>
-      getVertexIds(layOutLabels(createProjectedMesh({ scale }), OPTIONS)),
+      getVertexIds(layOutLabels(createOrthographicMesh({ scale }), OPTIONS)),
     );
     expect(zoomedIds.filter(vertexId => !restIds.includes(vertexId)).length).toBeGreaterThan(100);
     expect(restIds).toContain(LANDMARKS.meshTop);
@@ -89,7 +91,7 @@ describe('createLabelLayout', () => {
 
 describe('buildLabelPaths', () => {
   function drawLabel(view, fontSize) {
-    const mesh = createProjectedMesh(view);
+    const mesh = createOrthographicMesh(view);
     const labels = thinLabels(mesh, { fontSize, selectedVertexIds: [1047], showAll: false });
     const { digitPath } = buildLabelPaths(mesh, labels, fontSize);
     return { centre: getLabelCentre(mesh, labels[0]), commands: digitPath.split(/(?=[mlc])/) };

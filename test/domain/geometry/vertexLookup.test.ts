@@ -5,11 +5,11 @@ import {
   findVerticesAlongSegment,
 } from '../../../src/domain/geometry/vertexLookup';
 import { LANDMARKS, VERTEX_COUNT } from '../../../src/domain/mesh/topology';
-import { createProjectedMesh } from '../../support/projectedMeshFixture';
+import { createOrthographicMesh } from '../../support/projectionFixtures';
 
 describe('findNearestVertex', () => {
   test('picks the vertex under the point at any zoom and pan, mirrored or not', () => {
-    const restMesh = createProjectedMesh();
+    const restMesh = createOrthographicMesh();
     const translation = fc.integer({ min: -400, max: 400 });
     fc.assert(
       fc.property(
@@ -26,7 +26,7 @@ describe('findNearestVertex', () => {
             x: 195 + (x + 1 - 195) * view.scale * (view.mirror ? -1 : 1) + view.translateX,
             y: 422 + (y - 1 - 422) * view.scale + view.translateY,
           };
-          expect(findNearestVertex(createProjectedMesh(view), point)).toBe(vertexId);
+          expect(findNearestVertex(createOrthographicMesh(view), point)).toBe(vertexId);
         },
       ),
       { seed: 5 },
@@ -34,20 +34,20 @@ describe('findNearestVertex', () => {
   });
 
   test('picks the other cheek at the same point of a mirrored view', () => {
-    const point = getVertexPoint(createProjectedMesh(), LANDMARKS.cheekApexLeft);
-    const mirroredMesh = createProjectedMesh({ mirror: true });
+    const point = getVertexPoint(createOrthographicMesh(), LANDMARKS.cheekApexLeft);
+    const mirroredMesh = createOrthographicMesh({ mirror: true });
     expect(findNearestVertex(mirroredMesh, point)).toBe(LANDMARKS.cheekApexRight);
   });
 
   test('returns null off the face', () => {
-    const mesh = createProjectedMesh();
+    const mesh = createOrthographicMesh();
     const { x, y } = getVertexPoint(mesh, LANDMARKS.meshTop);
     expect(findNearestVertex(mesh, { x, y: y - 3 })).toBe(LANDMARKS.meshTop);
     expect(findNearestVertex(mesh, { x, y: y - 6 })).toBeNull();
   });
 
   test('never picks a hidden vertex of a turned head', () => {
-    const mesh = createProjectedMesh({ yawRadians: 0.7 });
+    const mesh = createOrthographicMesh({ yawRadians: 0.7 });
     const hiddenIds = [...Array(VERTEX_COUNT).keys()].filter(id => !mesh.visibility[id]);
     const pickedIds = hiddenIds.map(id => findNearestVertex(mesh, getVertexPoint(mesh, id)));
     expect(hiddenIds.length).toBeGreaterThan(50);
@@ -59,7 +59,7 @@ describe('findVerticesAlongSegment', () => {
   test.each([{}, { mirror: true, scale: 3, translateY: -60 }])(
     'finds in one step every vertex that a slow drag touches, in view %j',
     view => {
-      const mesh = createProjectedMesh(view);
+      const mesh = createOrthographicMesh(view);
       const getPoint = progress => ({ x: 110 + 170 * progress, y: 330 + 190 * progress });
       const expectedIds = new Set(
         Array.from({ length: 4001 }, (_, step) => findNearestVertex(mesh, getPoint(step / 4000))),
@@ -70,7 +70,7 @@ describe('findVerticesAlongSegment', () => {
   );
 
   test('finds the face between two points that are both off it', () => {
-    const mesh = createProjectedMesh();
+    const mesh = createOrthographicMesh();
     const { y } = getVertexPoint(mesh, LANDMARKS.pronasale);
     expect(findVerticesAlongSegment(mesh, { x: 0, y }, { x: 390, y })).toContain(
       LANDMARKS.pronasale,
@@ -78,7 +78,7 @@ describe('findVerticesAlongSegment', () => {
   });
 
   test('finds nothing beside the face, and one vertex for a segment of zero length', () => {
-    const mesh = createProjectedMesh();
+    const mesh = createOrthographicMesh();
     const point = getVertexPoint(mesh, LANDMARKS.glabella);
     expect(findVerticesAlongSegment(mesh, { x: 0, y: 20 }, { x: 390, y: 20 })).toEqual([]);
     expect(findVerticesAlongSegment(mesh, point, point)).toEqual([LANDMARKS.glabella]);

@@ -26,10 +26,10 @@ export function ChartMarks({ clipPath, marks, idPrefix, palette }: ChartMarksPro
         />
       );
     }
-    const brush = flatColours[paint] ?? gradient;
+    const svgPaint = flatColours[paint] ?? gradient;
     const paintProps = mark.strokeWidth
-      ? { fill: 'none', stroke: brush, strokeOpacity: opacity, strokeWidth: mark.strokeWidth }
-      : { fill: brush, fillOpacity: opacity };
+      ? { fill: 'none', stroke: svgPaint, strokeOpacity: opacity, strokeWidth: mark.strokeWidth }
+      : { fill: svgPaint, fillOpacity: opacity };
     return <Path key={index} d={mark.path} {...paintProps} />;
   });
   return clipPath ? <ClippedGroup path={clipPath}>{elements}</ClippedGroup> : <>{elements}</>;

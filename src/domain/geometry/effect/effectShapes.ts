@@ -1,9 +1,9 @@
 import type { Effect, Guidance } from '../../guidance/guidanceSchema';
+import { areLipsParted } from '../../measurement/landmarkDistances';
 import { memoiseByReference } from '../../memoiseByReference';
 import { getRegionVertexIds } from '../../mesh/regionMap';
 import { LANDMARKS, LOOPS } from '../../mesh/topology';
 import type { AffineMatrix } from '../faceChart/chartTypes';
-import { areLipsParted } from '../mouthOpening';
 import { formatLoop } from '../patchPaths';
 import { UNITS_PER_POINT } from '../pathUnits';
 import { getVertexPoint, measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
@@ -15,8 +15,8 @@ import { getVertexClusters } from './vertexClusters';
 export const PRODUCT_EFFECTS = ['advance', 'recede', 'lift', 'soften', 'warm', 'mattify'] as const;
 export type ProductEffect = (typeof PRODUCT_EFFECTS)[number];
 
-/** One soft dab of product: the unit circle under `transform`, in path units. */
-export interface EffectSpot {
+/** A soft-edged ellipse: the unit circle under `transform`, in path units. */
+interface EffectSpot {
   transform: AffineMatrix;
   /** Below 1 where the spot's vertices are scattered or face away from the camera. */
   strength: number;

@@ -1,5 +1,5 @@
 /** The mean and principal axes of a set of points. */
-export interface PointSpread {
+interface PointSpread {
   x: number;
   y: number;
   /** Direction of the major axis, in radians. */

@@ -35,13 +35,13 @@ function translateToBrows({ getPosition, scale }: ChartSpace, edge: Curve): Curv
 /** Hairs stand upright at the inner end and lie flatter towards the tail. */
 function buildHairs(lowerEdge: Curve, upperEdge: Curve): Curve[] {
   return Array.from({ length: HAIR_COUNT }, (_, index) => {
-    const root = ((index + computeJitter(index, 1) * 0.6) / HAIR_COUNT) * 0.82 + 0.01;
-    const lean = Math.min(0.015 + root * 0.6, 0.17);
+    const startParameter = ((index + computeJitter(index, 1) * 0.6) / HAIR_COUNT) * 0.82 + 0.01;
+    const parameterSpan = Math.min(0.015 + startParameter * 0.6, 0.17);
     const height = 0.85 + computeJitter(index, 2) * 0.25;
-    const positions = [0, 0.42, 0.76, 1].map((rise, step) =>
+    const positions = [0, 0.42, 0.76, 1].map((heightRatio, step) =>
       evaluateSegment(
-        interpolateCurves(lowerEdge, upperEdge, rise * height),
-        root + (lean * step) / 3,
+        interpolateCurves(lowerEdge, upperEdge, heightRatio * height),
+        startParameter + (parameterSpan * step) / 3,
       ),
     );
     return taperSegment(fitSegment(positions), 0.3);

@@ -1,4 +1,4 @@
-import { mat2d } from 'gl-matrix';
+import { glMatrix, mat2d } from 'gl-matrix';
 import type { Matrix4 } from '../../mesh/meshFrame';
 import { REFERENCE_VERTICES } from '../../mesh/referenceFace';
 import { LANDMARKS, LOOPS, VERTEX_COUNT } from '../../mesh/topology';
@@ -26,7 +26,7 @@ export type SpotDefinition = readonly [
 
 /**
  * One mesh in the face plane. Artwork is defined on the +x half of the reference face, in
- * millimetres with +y down, and the `warp` functions carry it onto this mesh.
+ * millimetres with +y down, and the `warp` functions map it onto this mesh.
  */
 export interface ChartSpace {
   vertices: Float32Array;
@@ -45,7 +45,7 @@ export interface ChartSpace {
 const MILLIMETRES_PER_METRE = 1000;
 /** Within about this distance, in millimetres, anchors share their influence. */
 const ANCHOR_RADIUS = 6;
-/** The light stands a little to the −x side, so shadows there are weaker by this factor. */
+/** The light source is offset towards −x, so shadows there are weaker by this factor. */
 const LIT_SIDE_SHADOW_RATIO = 0.72;
 /** Taubin smoothing. The steps sum to the shrinkage of `formatLoop`, so both outlines agree. */
 const SMOOTHING_STEPS = [0.5, 0.5, -1, 0.5, 0.5, -0.7];
@@ -129,7 +129,7 @@ export function createChartSpace(vertices: Float32Array): ChartSpace {
       definitions.flatMap(([paint, opacity, x, y, radiusX, radiusY, rotationDegrees = 0]) =>
         (x === 0 ? [1] : [1, -1]).map(side => {
           const transform: AffineMatrix = [1, 0, 0, 1, ...warpPosition([x * side, y])];
-          mat2d.rotate(transform, transform, (side * rotationDegrees * Math.PI) / 180);
+          mat2d.rotate(transform, transform, glMatrix.toRadian(side * rotationDegrees));
           mat2d.scale(transform, transform, [radiusX * scale, radiusY * scale]);
           const ratio = paint === 'shadow' && side < 0 ? LIT_SIDE_SHADOW_RATIO : 1;
           return { transform, paint, opacity: opacity * ratio };

@@ -26,24 +26,30 @@ const PARTING = [0, -60, 0.2, -80, -0.4, -104, 0, -120];
 interface StrandStyle {
   count: number;
   width: number;
-  /** The range of the curve parameter that a strand covers, and how far each end may stray. */
+  /** The range of the curve parameter that a strand covers, and the jitter range of each end. */
   start: number;
   end: number;
-  spread: number;
+  jitterRange: number;
 }
 
-const LOCKS: StrandStyle = { count: 11, width: 1.5, start: 0.05, end: 0.92, spread: 0.16 };
-const FINE_STRANDS: StrandStyle = { count: 14, width: 0.4, start: 0.08, end: 0.8, spread: 0.2 };
-const SHEEN: StrandStyle = { count: 20, width: 0.7, start: 0.2, end: 0.48, spread: 0.18 };
+const LOCKS: StrandStyle = { count: 11, width: 1.5, start: 0.05, end: 0.92, jitterRange: 0.16 };
+const FINE_STRANDS: StrandStyle = {
+  count: 14,
+  width: 0.4,
+  start: 0.08,
+  end: 0.8,
+  jitterRange: 0.2,
+};
+const SHEEN: StrandStyle = { count: 20, width: 0.7, start: 0.2, end: 0.48, jitterRange: 0.18 };
 
 function buildStrands([inner, outer]: Curve[], style: StrandStyle, seed: number): Curve[] {
-  const { count, width, start, end, spread } = style;
+  const { count, width, start, end, jitterRange } = style;
   return Array.from({ length: count }, (_, index) => {
     const getJitter = (channel: number): number => computeJitter(index, seed * 4 + channel + count);
     const strand = sliceSegment(
       interpolateCurves(inner, outer, (index + getJitter(0)) / count),
-      start + (getJitter(1) - 0.5) * spread,
-      end + (getJitter(2) - 0.5) * spread,
+      start + (getJitter(1) - 0.5) * jitterRange,
+      end + (getJitter(2) - 0.5) * jitterRange,
     );
     return taperSegment(strand, width * (0.5 + getJitter(3)));
   });
@@ -91,7 +97,7 @@ const BAND_FOLD_GUIDES = [
   [-72, -54, -52, -102, 52, -102, 72, -54],
   [-77, -64, -56, -120, 56, -120, 77, -64],
 ];
-const BAND_FOLDS: StrandStyle = { count: 4, width: 0.8, start: 0.1, end: 0.9, spread: 0.5 };
+const BAND_FOLDS: StrandStyle = { count: 4, width: 0.8, start: 0.1, end: 0.9, jitterRange: 0.5 };
 
 /** A plain band over a cloth cap, which assumes nothing about the user's own hair. */
 export function buildHeadband(space: ChartSpace): ChartGroup[] {

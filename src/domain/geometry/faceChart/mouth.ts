@@ -1,5 +1,5 @@
+import { areLipsParted } from '../../measurement/landmarkDistances';
 import { LANDMARKS, MIRROR_VERTEX_IDS } from '../../mesh/topology';
-import { areLipsParted } from '../mouthOpening';
 import type { ChartSpace } from './chartSpace';
 import type { ChartGroup, ChartMark } from './chartTypes';
 import {
@@ -52,9 +52,9 @@ function buildTeeth(space: ChartSpace, upperParting: Curve): ChartMark[] {
 function buildLipLines(parting: Position[], border: Position[]): Curve[] {
   return parting.slice(2, -2).map((start, index) => {
     const end = interpolateCurves(start, border[index + 2], 0.6 + computeJitter(index, 3) * 0.3);
-    const bulge = (index - 4) * 0.15;
+    const controlOffsetX = (index - 4) * 0.15;
     const [x, y] = interpolateCurves(start, end, 0.5);
-    return taperSegment([...start, x + bulge, y, x + bulge, y, ...end], 0.3);
+    return taperSegment([...start, x + controlOffsetX, y, x + controlOffsetX, y, ...end], 0.3);
   });
 }
 

@@ -1,4 +1,5 @@
 import { mat4, vec3 } from 'gl-matrix';
+import { measureFaceWidth } from '../../measurement/landmarkDistances';
 import { getVertex, type Matrix4, type Vector3 } from '../../mesh/meshFrame';
 import { LANDMARKS } from '../../mesh/topology';
 
@@ -17,13 +18,13 @@ const RADIUS_Y = 0.5;
 /** In radii. The cheeks lie inside the ellipsoid, but less than this far behind its centre. */
 const MIN_HIDDEN_DEPTH = 0.42;
 
-/** Returns an ellipsoid that stands for the head and hides the far side of a turned face. */
+/** Returns an ellipsoid that approximates the head and hides the far side of a turned face. */
 export function computeHeadOccluder(vertices: Float32Array): Ellipsoid {
   const left = getVertex(vertices, LANDMARKS.zygionLeft);
   const right = getVertex(vertices, LANDMARKS.zygionRight);
   const topY = vertices[LANDMARKS.meshTop * 3 + 1];
   const chinY = vertices[LANDMARKS.menton * 3 + 1];
-  const width = vec3.distance(left, right);
+  const width = measureFaceWidth(vertices);
   return {
     centre: [
       (left[0] + right[0]) / 2,

@@ -2,12 +2,12 @@ import type { Matrix4, Vector3 } from '../../mesh/meshFrame';
 import { formatPoint } from '../pathUnits';
 import { computeMarkScale, measureFaceHeight, type ProjectedMesh } from '../projectedMesh';
 import { projectPosition } from '../projection';
-import { type Point } from '../shapes';
+import type { Point } from '../shapes';
 import { createPolylineClipper } from './occlusion';
 import type { OverlayLabel, OverlayShapes } from './overlayShapes';
 
 /** `x` and `y` are the centre; `width` is in points at a `labelScale` of 1. */
-interface PlacedLabel extends Point {
+interface PositionedLabel extends Point {
   text: string;
   width: number;
 }
@@ -15,7 +15,7 @@ interface PlacedLabel extends Point {
 interface OverlayLayout {
   /** One path for each stroke, in path units. */
   paths: string[];
-  labels: PlacedLabel[];
+  labels: PositionedLabel[];
   /** Factors for stroke widths and for labels, so that they suit the size of the face. */
   lineScale: number;
   labelScale: number;
@@ -46,27 +46,27 @@ function formatPolylines(matrix: Matrix4, polylines: readonly Vector3[][]): stri
 }
 
 /** Projects `labels`, and moves each one below any higher label that it would overlap. */
-function placeLabels(
+function layOutLabels(
   matrix: Matrix4,
   labels: readonly OverlayLabel[],
   labelScale: number,
-): PlacedLabel[] {
-  const placedLabels = labels
+): PositionedLabel[] {
+  const positionedLabels = labels
     .map(({ position, text }) => ({
       ...projectPosition(matrix, position),
       text,
       width: Math.max(text.length * CHARACTER_WIDTH + LABEL_PADDING * 2, LABEL_HEIGHT),
     }))
     .sort((first, second) => first.y - second.y);
-  placedLabels.forEach((label, labelIndex) => {
+  positionedLabels.forEach((label, labelIndex) => {
     for (let index = 0; index < labelIndex; index++) {
-      const { x, y, width } = placedLabels[index];
+      const { x, y, width } = positionedLabels[index];
       if (Math.abs(label.x - x) < ((label.width + width) / 2 + LABEL_GAP) * labelScale) {
         label.y = Math.max(label.y, y + (LABEL_HEIGHT + LABEL_GAP) * labelScale);
       }
     }
   });
-  return placedLabels;
+  return positionedLabels;
 }
 
 /** Projects `shapes` into the view of `mesh`. */
@@ -80,7 +80,7 @@ export function layOutOverlay(mesh: ProjectedMesh, shapes: OverlayShapes): Overl
     paths: shapes.strokes.map(({ polylines }) =>
       formatPolylines(mesh.matrix, clipPolyline ? polylines.flatMap(clipPolyline) : polylines),
     ),
-    labels: placeLabels(mesh.matrix, labels, labelScale),
+    labels: layOutLabels(mesh.matrix, labels, labelScale),
     lineScale,
     labelScale,
   };
