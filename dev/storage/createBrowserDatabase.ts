@@ -15,6 +15,20 @@ interface OpenDatabase {
   revision: number;
 }
 
+function hasStatement(statements: SqlStatement[], keyword: string): boolean {
+  return statements.some(({ sql }) => sql.startsWith(keyword));
+}
+
+/** Never rejects: the journal holds every transaction until a checkpoint succeeds. */
+async function writeCheckpoint({ connection, revision }: OpenDatabase): Promise<void> {
+  try {
+    await writeSnapshot({ revision, bytes: connection.export() });
+    writeJournal(readJournal(revision));
+  } catch (error) {
+    console.error('writeCheckpoint failed', error);
+  }
+}
+
 async function restoreDatabase(): Promise<OpenDatabase> {
   const [sqlJs, snapshot] = await Promise.all([
     initSqlJs({ locateFile: () => wasmUrl }),
@@ -25,12 +39,11 @@ async function restoreDatabase(): Promise<OpenDatabase> {
   connection.run('PRAGMA secure_delete = ON');
   const { revision, transactions } = readJournal(snapshot?.revision);
   transactions.forEach(statements => runTransaction(connection, statements));
+  // A reload interrupted the checkpoint of a deletion, so the deleted rows are still stored.
+  if (hasStatement(transactions.flat(), 'DELETE')) {
+    await writeCheckpoint({ connection, revision });
+  }
   return { connection, revision };
-}
-
-async function writeCheckpoint({ connection, revision }: OpenDatabase): Promise<void> {
-  await writeSnapshot({ revision, bytes: connection.export() });
-  writeJournal(readJournal(revision));
 }
 
 async function commitStatements(database: OpenDatabase, statements: SqlStatement[]): Promise<void> {
@@ -43,14 +56,10 @@ async function commitStatements(database: OpenDatabase, statements: SqlStatement
   );
   database.revision++;
   // Deleted rows must also leave the journal and the previous snapshot.
-  const isDeletion = statements.some(({ sql }) => sql.startsWith('DELETE'));
-  if (isDeletion || transactions.length % CHECKPOINT_INTERVAL === 0) {
-    // The journal already holds the transaction, so a failed checkpoint does not undo it.
-    const checkpoint = writeCheckpoint(database).catch(error =>
-      console.error('writeCheckpoint failed', error),
-    );
+  if (hasStatement(statements, 'DELETE') || transactions.length % CHECKPOINT_INTERVAL === 0) {
+    const checkpoint = writeCheckpoint(database);
     // The next keystroke of a note must reach the journal without waiting for IndexedDB.
-    if (!statements.some(({ sql }) => sql.startsWith('UPDATE'))) {
+    if (!hasStatement(statements, 'UPDATE')) {
       await checkpoint;
     }
   }

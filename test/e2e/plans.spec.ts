@@ -12,7 +12,7 @@ import {
   setDevOption,
   test,
 } from './support/app';
-import { createDatabaseFile, openAppWithDatabase } from './support/storage';
+import { createDatabaseFile, openAppWithDatabase, readBrowserStorage } from './support/storage';
 
 const EMPTY_MESSAGE = 'No plans yet – freeze a face and tap AutoCorrect';
 const SAVE_FAILURE_MESSAGE = 'Could not save – free some space';
@@ -117,6 +117,13 @@ test('acceptance 8: a deleted plan is gone, also after a restart', async ({ page
   await expect(page.getByText('1 saved on this device')).toBeVisible();
   await reloadLibrary(page);
   await expect(getCards(page)).toHaveText([/^Plan 1/]);
+
+  // An IndexedDB request that never completes makes the reload precede the checkpoint.
+  await page.evaluate(() => (indexedDB.open = () => ({})));
+  await answerDeletePrompt(page, 'Plan 1', 'Delete');
+  await reloadLibrary(page);
+  await expect(page.getByText(EMPTY_MESSAGE)).toBeVisible();
+  expect(await readBrowserStorage(page)).not.toContain('verticesBase64');
 });
 
 test('acceptance 9: "Undo all" clears every overlay and leaves the saved plan unchanged', async ({

@@ -8,6 +8,7 @@ import {
   runAutoCorrect,
   test,
 } from './support/app';
+import { readBrowserStorage } from './support/storage';
 
 const getSlider = (page, name) => page.getByRole('slider', { name });
 
@@ -18,21 +19,6 @@ async function dragToEnd(slider) {
   await mouse.down();
   await mouse.move(x + width + 8, y + height / 2, { steps: 4 });
   await mouse.up();
-}
-
-/** Returns the bytes of the stored snapshot and journal as text. */
-function readBrowserStorage(page) {
-  return page.evaluate(async () => {
-    const readResult = request =>
-      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
-    const connection = await readResult(indexedDB.open('chiaro'));
-    const snapshots = await readResult(
-      connection.transaction('snapshots').objectStore('snapshots').getAll(),
-    );
-    return (
-      JSON.stringify(localStorage) + snapshots.map(({ bytes }) => new TextDecoder().decode(bytes))
-    );
-  });
 }
 
 test('each setting applies at once and survives a restart', async ({ page }) => {

@@ -26,3 +26,18 @@ export async function openAppWithDatabase(page: Page, file: Buffer, options = {}
   });
   await page.goto(`/?${new URLSearchParams({ frame: 'window', ...options })}`);
 }
+
+/** Returns the bytes of the stored snapshot and journal as text. */
+export function readBrowserStorage(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const readResult = <Result>(request: IDBRequest<Result>): Promise<Result> =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const connection = await readResult(indexedDB.open('chiaro'));
+    const snapshots = await readResult(
+      connection.transaction('snapshots').objectStore('snapshots').getAll(),
+    );
+    return (
+      JSON.stringify(localStorage) + snapshots.map(({ bytes }) => new TextDecoder().decode(bytes))
+    );
+  });
+}
