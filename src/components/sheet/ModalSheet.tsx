@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, sizes } from '../../config/theme';
 import { SheetHeader } from './SheetHeader';
+import { useSheetOcclusion } from './SheetHost';
 import { useSheetPresence } from './useSheetPresence';
 
 interface ModalSheetProps {
@@ -30,6 +31,7 @@ export function ModalSheet({
 }: ModalSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { offset } = useSheetPresence(onClose);
+  const occlusion = useSheetOcclusion();
   const dialog = useRef<View>(null);
 
   useEffect(() => {
@@ -39,6 +41,8 @@ export function ModalSheet({
   }, [hasAutoFocus]);
 
   const position = {
+    // Over an open `Sheet` or side panel it takes the same width, which leaves the face in view.
+    maxWidth: occlusion ? occlusion.right || undefined : sizes.readableWidth,
     marginTop: insets.top + 12,
     paddingBottom: Math.max(insets.bottom, sizes.screenMargin),
     transform: [{ translateY: offset }],
@@ -57,7 +61,7 @@ export function ModalSheet({
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       {/* An edge-to-edge Android window is not resized by the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
-        <Animated.View style={[styles.sheet, position]}>
+        <Animated.View style={[styles.sheet, occlusion && styles.trailing, position]}>
           <SheetHeader title={title} subtitle={subtitle} onClose={onClose}>
             {headerAction}
           </SheetHeader>
@@ -83,11 +87,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: 12,
     width: '100%',
-    maxWidth: sizes.readableWidth,
     paddingTop: sizes.screenMargin,
     paddingHorizontal: sizes.screenMargin,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colours.sheet,
   },
+  trailing: { alignSelf: 'flex-end' },
 });
