@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colours, radii, sizes, typography } from '../config/theme';
+import { formatCount } from '../domain/plan/planFields';
 import { AppText } from './AppText';
 import { LiveRegion } from './LiveRegion';
 
@@ -54,7 +55,7 @@ export function CountedTextField({
           colour={characterCount > characterLimit ? colours.danger : colours.textSecondary}
           style={styles.counter}
         >
-          {characterCount.toLocaleString('en-GB')} / {characterLimit.toLocaleString('en-GB')}
+          {formatCount(characterCount)} / {formatCount(characterLimit)}
         </AppText>
       </View>
     </View>

@@ -106,7 +106,9 @@ export function deletePlan(planId: string): StoreThunk<Promise<boolean>> {
     try {
       await repository.deletePlan(planId);
     } catch (error) {
-      dispatch(showStorageError(error, 'Could not delete the plan – try again'));
+      dispatch(
+        showStorageError(error, 'Could not delete the plan – free some space and try again'),
+      );
       return false;
     }
     dispatch(removePlan(planId));

@@ -38,7 +38,9 @@ export function deleteAllData(): StoreThunk<Promise<void>> {
     try {
       await repository.deleteAllRows();
     } catch (error) {
-      dispatch(showStorageError(error, 'Could not delete your data – try again'));
+      dispatch(
+        showStorageError(error, 'Could not delete your data – free some space and try again'),
+      );
       return;
     }
     dispatch(resetAllState());

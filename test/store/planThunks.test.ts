@@ -67,7 +67,7 @@ test('a failed rename or deletion leaves the library as it was', async () => {
   await database.executeSql('PRAGMA query_only = ON');
   expect(await dispatch(renamePlan('plan-1', 'Evening'))).toBe('Could not save – free some space');
   expect(await dispatch(deletePlan('plan-1'))).toBe(false);
-  expect(getToastMessage()).toBe('Could not delete the plan – try again');
+  expect(getToastMessage()).toBe('Could not delete the plan – free some space and try again');
   expect(getState().plans.library).toBe(library);
 });
 

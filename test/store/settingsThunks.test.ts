@@ -69,6 +69,6 @@ test('a failed deleteAllData says so and keeps the settings', async () => {
   await dispatch(updateSettings({ onboarded: true }));
   await database.executeSql('PRAGMA query_only = ON');
   await dispatch(deleteAllData());
-  expect(getToastMessage()).toBe('Could not delete your data – try again');
+  expect(getToastMessage()).toBe('Could not delete your data – free some space and try again');
   expect(selectSettings(getState()).onboarded).toBe(true);
 });

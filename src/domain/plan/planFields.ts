@@ -18,6 +18,10 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
+export function formatCount(count: number): string {
+  return count.toLocaleString('en-GB');
+}
+
 /** Returns `text` as well-formed Unicode with LF line ends and no other control character but tab. */
 export function normaliseNotes(text: string): string {
   return text
@@ -38,7 +42,7 @@ export function normaliseName(text: string): string {
 function findLengthError(text: string, maxLength: number): string | null {
   const excessCount = countCodePoints(text) - maxLength;
   return excessCount > 0
-    ? `Too long to save – remove ${excessCount} ${excessCount === 1 ? 'character' : 'characters'}`
+    ? `Too long to save – remove ${formatCount(excessCount)} ${excessCount === 1 ? 'character' : 'characters'}`
     : null;
 }
 

@@ -65,7 +65,7 @@ test('limits count code points and name the excess', () => {
   expect(findNameError('💄'.repeat(60))).toBeNull();
   expect(findNameError('💄'.repeat(61))).toBe('Too long to save – remove 1 character');
   expect(findNotesError('💄'.repeat(2000))).toBeNull();
-  expect(findNotesError('a'.repeat(2012))).toBe('Too long to save – remove 12 characters');
+  expect(findNotesError('a'.repeat(3012))).toBe('Too long to save – remove 1,012 characters');
 });
 
 test('dates are shown in local time', () => {
