@@ -29,7 +29,10 @@ export function bindPairingForm(model: ViewerModel): void {
     if (address && code) {
       model.connect({ ...address, code });
     } else {
-      form.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+      const invalidInput = getElement(address ? 'code' : 'address');
+      invalidInput.focus({ preventScroll: true });
+      // The parent also holds the error, which `focus` would leave out of view.
+      invalidInput.parentElement?.scrollIntoView({ block: 'center' });
     }
   });
   model.subscribe(({ status }) => {
