@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { ScrollFade } from '../../components/ScrollFade';
 import { colours, COMPACT_FONT_SCALE } from '../../config/theme';
 import { isSessionActive, type PairSession } from '../../domain/pairing/pairSession';
 import { useStoreDispatch } from '../../store/hooks';
@@ -16,13 +17,14 @@ interface PairingActionsProps {
   onReturn: () => void;
 }
 
-/** The fixed foot of Pair headset: "Stop" is always in view, and so is what "Start" agrees to. */
+/** The fixed footer of Pair headset: "Stop" is always in view, and so is what "Start" agrees to. */
 export function PairingActions({ session, hasWifi, onReturn }: PairingActionsProps): ReactElement {
   const dispatch = useStoreDispatch();
   const isActive = isSessionActive(session);
   const isWaiting = session.state === 'advertising';
   return (
     <View style={styles.actions}>
+      <ScrollFade colour={colours.screen} />
       {!isActive && (
         <View style={styles.row}>
           <Icon icon={faLockOpen} size={20} colour={colours.warning} />
@@ -68,7 +70,7 @@ export function PairingActions({ session, hasWifi, onReturn }: PairingActionsPro
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: 12, paddingTop: 12, borderTopWidth: 1, borderColor: colours.divider },
+  actions: { gap: 12, paddingTop: 8 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 4 },
   buttons: { gap: 8, paddingHorizontal: 0 },
   stop: { minWidth: 104 },

@@ -78,5 +78,5 @@ export function PairingContent({ session, hasWifi }: PairingContentProps): React
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingTop: 4, paddingBottom: 12 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 16, paddingTop: 4, paddingBottom: 16 },
 });
