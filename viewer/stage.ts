@@ -11,7 +11,7 @@ import type { ViewerModel } from './viewerModel';
 import { createImmersiveView, type ImmersiveView } from './xr/immersiveView';
 
 export interface Stage extends ImmersiveView {
-  recentre(): void;
+  resetCamera(): void;
 }
 
 const EXAMPLE_CONTENT = createFaceContent({
@@ -38,15 +38,15 @@ export async function createStage(
   const renderer = new WebGLRenderer({ antialias: true, alpha: true });
   container.append(renderer.domElement);
   const face = createFaceModel();
-  const { requestRender, recentre } = createOrbitView(renderer, container, face, () => {
+  const { requestRender, resetCamera } = createOrbitView(renderer, container, face, () => {
     const { status, content } = model.getValue();
     return status === 'idle' ? EXAMPLE_CONTENT : content;
   });
   model.subscribe(({ status }) => {
     if (status === 'connecting' || status === 'idle') {
-      recentre();
+      resetCamera();
     }
     requestRender();
   });
-  return { recentre, ...createImmersiveView(renderer, face, model) };
+  return { resetCamera, ...createImmersiveView(renderer, face, model) };
 }

@@ -22,7 +22,7 @@ const deferCall = callback => Promise.resolve().then(callback);
  * Connects a raw client to `handleConnection`, with asynchronous delivery in both directions.
  * Returns the client's end.
  */
-export function createFakeSocketPair(handleConnection, { onData, onClose } = {}) {
+function createFakeSocketPair(handleConnection, { onData, onClose } = {}) {
   const receivedChunks = [];
   const unreadChunks = [];
   let isLinkUp = true;

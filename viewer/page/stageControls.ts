@@ -67,7 +67,7 @@ export async function bindStageControls(model: ViewerModel): Promise<void> {
     return;
   }
   getElement('recentre').prepend(createIcon(faArrowsToDot));
-  getElement('recentre').addEventListener('click', stage.recentre);
+  getElement('recentre').addEventListener('click', stage.resetCamera);
   showWhileConnected(model, 'recentre');
   showWhileConnected(model, 'orbit-hint');
   const immersiveMode = await findImmersiveMode();

@@ -3,8 +3,8 @@ import type { Size } from '../../src/domain/geometry/shapes';
 
 interface DrawableTexture {
   texture: CanvasTexture;
-  /** Clears the canvas, calls `draw` with a context in points and schedules the upload. */
-  redraw(draw: (context: CanvasRenderingContext2D) => void): void;
+  /** Clears the canvas, calls `drawContent` with a context in points and schedules the upload. */
+  redrawCanvas(drawContent: (context: CanvasRenderingContext2D) => void): void;
 }
 
 /** Returns a texture of fixed size, so that redrawing it allocates nothing on the GPU. */
@@ -18,13 +18,13 @@ export function createDrawableTexture(size: Size, pixelsPerPoint: number): Drawa
   texture.anisotropy = 4;
   return {
     texture,
-    redraw(draw) {
+    redrawCanvas(drawContent) {
       context.reset();
       context.scale(pixelsPerPoint, pixelsPerPoint);
       context.lineCap = 'round';
       context.lineJoin = 'round';
       context.textBaseline = 'middle';
-      draw(context);
+      drawContent(context);
       texture.needsUpdate = true;
     },
   };

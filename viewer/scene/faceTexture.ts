@@ -99,11 +99,11 @@ function drawArrows(context: Context, path: string): void {
 
 /** The features, patches and arrows, in the layout of `UNWRAPPED_MESH`. */
 export function createFaceTexture(): FaceTexture {
-  const { texture, redraw } = createDrawableTexture(UNWRAPPED_MESH, PIXELS_PER_POINT);
+  const { texture, redrawCanvas } = createDrawableTexture(UNWRAPPED_MESH, PIXELS_PER_POINT);
   return {
     texture,
     drawMarks: (guidance, selectedIds, showPatches, showArrows) =>
-      redraw(context => {
+      redrawCanvas(context => {
         context.fillStyle = viewerColours.clay;
         context.fillRect(0, 0, UNWRAPPED_MESH.width, UNWRAPPED_MESH.height);
         FEATURE_GROUPS.forEach(group => drawFeature(context, group));

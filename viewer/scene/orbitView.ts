@@ -7,7 +7,7 @@ import type { FaceModel } from './faceModel';
 interface OrbitView {
   /** Renders once, in the next animation frame. */
   requestRender(): void;
-  recentre(): void;
+  resetCamera(): void;
 }
 
 const CAMERA_DISTANCE_METRES = 0.6;
@@ -93,5 +93,5 @@ export function createOrbitView(
   renderer.domElement.addEventListener('webglcontextrestored', requestRender);
   new ResizeObserver(requestRender).observe(container);
 
-  return { requestRender, recentre: () => controls.reset() };
+  return { requestRender, resetCamera: () => controls.reset() };
 }

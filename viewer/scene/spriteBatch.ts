@@ -73,7 +73,7 @@ export function createSpriteBatch(options: SpriteBatchOptions): SpriteBatch {
   return {
     object,
     drawCells(values, drawCell) {
-      atlas.redraw(context => {
+      atlas.redrawCanvas(context => {
         context.textAlign = 'center';
         values.forEach((value, cellIndex) => {
           const { x, y } = getCellCentre(cellIndex);

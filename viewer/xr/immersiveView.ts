@@ -45,7 +45,7 @@ export function createImmersiveView(
   let isPlaced = false;
   let viewpoint: Viewpoint = { ...LAYOUT_LENS, eye: new Vector3() };
 
-  function recentre(): void {
+  function resetPlacement(): void {
     isPlaced = false;
   }
 
@@ -63,7 +63,7 @@ export function createImmersiveView(
   function handleSelect({ frame, inputSource }: XRInputSourceEvent): void {
     const target = getPointerState(frame, inputSource)?.hit?.target;
     if (target === 'recentre') {
-      recentre();
+      resetPlacement();
     } else if (target === 'action') {
       model.leaveSession();
       frame.session.end();
@@ -116,10 +116,10 @@ export function createImmersiveView(
       }
       backdrop.visible = mode === 'immersive-vr';
       faceGroup.add(face.object);
-      recentre();
+      resetPlacement();
       session.addEventListener('select', handleSelect);
       // The headset's own recentre gesture moves the origin of the reference space.
-      xr.getReferenceSpace()!.addEventListener('reset', recentre);
+      xr.getReferenceSpace()!.addEventListener('reset', resetPlacement);
     },
   };
 }

@@ -25,7 +25,7 @@ const PIXELS_PER_POINT = 2;
 /** The plan, or a status message, with the buttons of the immersive view. */
 export function createPanel(): Panel {
   const { width, height } = PANEL_SIZE;
-  const { texture, redraw } = createDrawableTexture(PANEL_SIZE, PIXELS_PER_POINT);
+  const { texture, redrawCanvas } = createDrawableTexture(PANEL_SIZE, PIXELS_PER_POINT);
   const geometry = new PlaneGeometry(width, -height)
     .translate(width / 2, height / 2, 0)
     .applyMatrix4(new Matrix4().fromArray(computePanelMatrix()));
@@ -34,7 +34,7 @@ export function createPanel(): Panel {
   const drawPanel = skipRepeatedCalls(
     (message: StatusMessage | null, guidance: Guidance[] = [], selectedIds: string[] = []) => {
       rowCount = guidance.length;
-      redraw(context =>
+      redrawCanvas(context =>
         message
           ? drawMessagePanel(context, message)
           : drawPlanPanel(context, guidance, selectedIds),

@@ -43,7 +43,7 @@ export function startPairingHost(
     if (!isStopped) {
       isStopped = true;
       hostSession?.end(reason);
-      cleanups.forEach(cleanUp => cleanUp());
+      cleanups.forEach(runCleanup => runCleanup());
       onEnd(reason);
     }
   }

@@ -3,14 +3,14 @@ import type { TcpSocket, TcpSocketHandlers } from '../../domain/pairing/tcpSocke
 
 export type ConnectionHandler = (socket: TcpSocket) => TcpSocketHandlers;
 
-export interface TcpListenerHandlers {
+interface TcpListenerHandlers {
   /** Receives the port that the system chose, and returns the handler of each connection. */
   onListening(port: number): ConnectionHandler;
   /** Binding or accepting failed, and the listener is closed. */
   onError(): void;
 }
 
-export interface TcpListener {
+interface TcpListener {
   /** Stops accepting, also before `onListening`. Accepted sockets stay open. */
   close(): void;
 }
