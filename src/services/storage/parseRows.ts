@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { decodeMeshSnapshot } from '../../domain/mesh/meshSnapshot';
+import { buildOutlinePath, OUTLINE_PATH_PATTERN } from '../../domain/plan/outlinePath';
 import {
   planSchema,
   planSummarySchema,
@@ -18,12 +19,12 @@ const planRowSchema = v.object({
   meshSnapshot: v.pipe(jsonSchema, planSchema.entries.meshSnapshot),
 });
 
-/** Returns null unless `row` holds a valid plan whose mesh decodes to finite vertices. */
+/** Returns null unless `row` holds a valid plan whose mesh projects to finite points. */
 export function parsePlanRow(row: SqlRow | undefined): Plan | null {
   try {
     const plan = v.parse(planRowSchema, row);
-    decodeMeshSnapshot(plan.meshSnapshot);
-    return plan;
+    const { vertices } = decodeMeshSnapshot(plan.meshSnapshot);
+    return OUTLINE_PATH_PATTERN.test(buildOutlinePath(vertices)) ? plan : null;
   } catch {
     return null;
   }

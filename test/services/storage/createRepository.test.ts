@@ -99,6 +99,10 @@ test.each([
     'NaN vertices',
     `meshSnapshot = json_set(meshSnapshot, '$.verticesBase64', '${'/'.repeat(19520)}')`,
   ],
+  [
+    'a mesh of zero size',
+    `meshSnapshot = json_set(meshSnapshot, '$.verticesBase64', '${'A'.repeat(19520)}')`,
+  ],
 ])('readPlan returns null for a row with %s', async (_description, assignment) => {
   const { repository, database } = await createSeededRepository(createSavedPlans(2));
   await database.executeSql(`UPDATE plans SET ${assignment} WHERE id = 'plan-1'`);
