@@ -162,7 +162,7 @@ test('notes survive an immediate reload, a failed save, leaving and backgroundin
   await setDevOption(page, 'storage', 'full');
   await page.keyboard.type('ward 💄');
   await expect(page.getByText(SAVE_FAILURE_MESSAGE)).toBeVisible();
-  await pressButton(page, 'Close');
+  await page.keyboard.press('Escape');
   expect((await exportText(page)).text).toMatch(/\nNotes:\nBlend\nupward 💄\n$/);
   await pressButton(page, 'Back');
   await getCards(page).getByText('Notes not saved').click();

@@ -1,5 +1,12 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+  type NativeSyntheticEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, sizes } from '../../config/theme';
 import { SheetHeader } from './SheetHeader';
@@ -40,6 +47,11 @@ export function ModalSheet({
     }
   }, [hasAutoFocus]);
 
+  // `View` supports this prop, but its typings omit it. A text field stops the bubbling phase.
+  const keyboardProps = {
+    onKeyDownCapture: ({ nativeEvent }: NativeSyntheticEvent<{ key: string }>) =>
+      nativeEvent.key === 'Escape' && onClose(),
+  };
   const position = {
     // Over an open `Sheet` or side panel it takes the same width, which leaves the face in view.
     maxWidth: occlusion ? occlusion.right || undefined : sizes.readableWidth,
@@ -57,6 +69,7 @@ export function ModalSheet({
       accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={styles.dialog}
+      {...keyboardProps}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       {/* An edge-to-edge Android window is not resized by the keyboard, so both platforms pad. */}
