@@ -63,6 +63,7 @@ test('the viewer scans the QR, shows the plan in AR and reports a lost link', as
   page,
   context,
 }) => {
+  test.slow(true, 'The immersive view renders every frame with software WebGL');
   await startPairing(page);
   await writeWebcamFrame(context, WEBCAM_PATH, await createForeignQr(), 170);
   const viewer = await openViewer(context, { width: 800, height: 600 }, newPage =>
