@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { DoubleTapGuard } from './src/components/DoubleTapGuard';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/ToastHost';
 import { colours } from './src/config/theme';
@@ -26,7 +27,9 @@ export default function App({ services }: AppProps): ReactElement {
             <StatusBar barStyle="light-content" />
             <SafeAreaView edges={['left', 'right']} style={styles.root}>
               <ErrorBoundary onRecover={() => store.dispatch(closeSheet())}>
-                <AppRoot />
+                <DoubleTapGuard>
+                  <AppRoot />
+                </DoubleTapGuard>
               </ErrorBoundary>
               <ToastHost />
             </SafeAreaView>

@@ -7,8 +7,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { opacities, sizes } from '../config/theme';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +24,7 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={disabled}
+      onPressIn={useDoubleTapGuard()}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -80,6 +80,14 @@ test('the patches follow the live face after Resume', async ({ page }) => {
   await expect(patch).not.toHaveAttribute('d', await patch.getAttribute('d'));
 });
 
+test('a double tap does not press the control that replaces the first', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Paint');
+  // The Settings tab takes the position of Done.
+  await getButton(page, 'Done').dblclick({ delay: 40 });
+  await expect(page.getByRole('tab', { name: 'Live', selected: true })).toBeVisible();
+});
+
 test('granting the camera in system settings starts tracking without a restart', async ({
   page,
 }) => {

@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import type { ProjectedMesh } from '../../domain/geometry/projectedMesh';
 import type { Point } from '../../domain/geometry/shapes';
+import { DOUBLE_TAP_INTERVAL_MS } from '../DoubleTapGuard';
 import type { ZoomControl } from './zoomControl';
 
 type PointHandler = (point: Point, mesh: ProjectedMesh) => void;
@@ -35,7 +36,7 @@ interface StageGestureOptions extends StageHandlers {
 /** Movement, in points, that turns a tap into a drag. */
 const TOUCH_SLOP = 8;
 const HOLD_DURATION_MS = 280;
-const UNLIMITED = 1e6;
+const UNLIMITED_DURATION_MS = 1e6;
 
 export function useStageGestures({
   zoomControl,
@@ -89,14 +90,14 @@ export function useStageGestures({
     useTapGesture({
       enabled: Boolean(onTap),
       maxDistance: TOUCH_SLOP,
-      maxDuration: onHoldChange ? HOLD_DURATION_MS : UNLIMITED,
+      maxDuration: onHoldChange ? HOLD_DURATION_MS : UNLIMITED_DURATION_MS,
       onActivate: event => reportPoint(isMultiTouch.current ? undefined : onTap, event),
     }),
     useTapGesture({
       enabled: !stroke,
       numberOfTaps: 2,
       maxDistance: TOUCH_SLOP * 3,
-      maxDelay: 300,
+      maxDelay: DOUBLE_TAP_INTERVAL_MS,
       onActivate: ({ x, y }) => zoomControl.toggleZoom({ x, y }),
     }),
     useLongPressGesture({
