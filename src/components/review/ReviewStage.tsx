@@ -39,7 +39,7 @@ export function ReviewStage({
   const { guidance, overlayId, showIds, viewState } = useStoreSelector(state =>
     selectReviewContent(state, scope),
   );
-  const { displayMode, panelMode, measuredSegments, isUndone } = useStoreSelector(state =>
+  const { displayMode, panelMode, measuredSegments } = useStoreSelector(state =>
     selectDisplay(state, scope),
   );
   const { mirror, skinTone, idSize } = useStoreSelector(selectSettings);
@@ -53,6 +53,7 @@ export function ReviewStage({
   const sweepCount = useStoreSelector(state =>
     scope === 'live' ? state.draft.autoCorrectCount : 0,
   );
+  const previewEffect = useStoreSelector(state => state.live.previewEffect);
   const [isHeld, setHeld] = useState(false);
 
   const { showPatches, selectedGuidanceIds: selectedIds } = viewState;
@@ -87,7 +88,12 @@ export function ReviewStage({
   };
 
   return (
-    <FaceStage {...stageProps} mirror={mirror} handlers={paintHandlers ?? reviewHandlers}>
+    <FaceStage
+      {...stageProps}
+      mirror={mirror}
+      zoomResetKey={`${sweepCount}-${previewEffect}`}
+      handlers={paintHandlers ?? reviewHandlers}
+    >
       {mesh => (
         <>
           {isChart && (
@@ -98,7 +104,7 @@ export function ReviewStage({
               appliedGuidance={showEffect ? appliedGuidance : undefined}
             />
           )}
-          {(needsWireframe || (!isChart && (!isEffect || isUndone))) && (
+          {(needsWireframe || (!isChart && !(isEffect && showPatches))) && (
             <WireframeLayer mesh={mesh} isFaded={isWireframeFaded} hasHalo={needsWireframe} />
           )}
           {showEffect && (

@@ -1,7 +1,7 @@
-import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { durationsMs, sizes } from '../../config/theme';
+import { sizes } from '../../config/theme';
 import { projectMesh } from '../../domain/geometry/projectedMesh';
 import type { Size } from '../../domain/geometry/shapes';
 import { MIN_ZOOM } from '../../domain/geometry/viewport';
@@ -9,7 +9,6 @@ import type { TrackedFrame } from '../../domain/mesh/meshFrame';
 import type { Observable } from '../../domain/observable';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useObservableSelector } from '../../hooks/useObservable';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useSheetOcclusion } from '../sheet/SheetHost';
 import { StageBackdrop } from './StageBackdrop';
 import { StageLayers, type LayerRenderer } from './StageLayers';
@@ -17,8 +16,8 @@ import { StagePicture } from './StagePicture';
 import { createStageViewport } from './stageViewport';
 import { useFaceFit } from './useFaceFit';
 import { useStageGestures, type StageHandlers } from './useStageGestures';
+import { useZoomControl } from './useZoomControl';
 import { ZoomButtons } from './ZoomButtons';
-import { createZoomControl } from './zoomControl';
 
 export interface FaceStageProps {
   /** The accessible description of the picture. */
@@ -31,6 +30,8 @@ export interface FaceStageProps {
   topInset?: number;
   /** True while a message covers the stage; removes its controls. */
   isInert?: boolean;
+  /** Each change returns the zoom to 1×. */
+  zoomResetKey?: string;
   handlers?: StageHandlers;
   /** Called for every frame and every change of zoom; returns SVG elements. */
   children: LayerRenderer;
@@ -43,13 +44,15 @@ function SizedStage({
   mirror = false,
   topInset = 0,
   isInert,
+  zoomResetKey,
   handlers,
   children,
   size,
 }: FaceStageProps & { size: Size }): ReactElement {
-  const [{ fit, zoom, combined }] = useState(createStageViewport);
+  const [stageViewport] = useState(createStageViewport);
+  const { fit, zoom, combined } = stageViewport;
   const occlusion = useSheetOcclusion();
-  const durationMs = useReducedMotion() ? 0 : durationsMs.short;
+
   const right = size.width - (occlusion?.right ?? 0);
   const bottom = size.height - (occlusion?.bottom ?? 0);
   const visibleArea = useMemo(
@@ -58,12 +61,7 @@ function SizedStage({
   );
   useFaceFit(fit, { frames, size, mirror, area: occlusion && visibleArea });
 
-  const zoomControl = useMemo(
-    () => createZoomControl(zoom, size, visibleArea, durationMs),
-    [zoom, size, visibleArea, durationMs],
-  );
-  // A new visible area has new pan limits.
-  useLayoutEffect(() => zoomControl.panBy(0, 0), [zoomControl]);
+  const zoomControl = useZoomControl(stageViewport, { size, visibleArea, resetKey: zoomResetKey });
 
   const isZoomed = useObservableSelector(zoom, viewport => viewport.scale > MIN_ZOOM);
   const gesture = useStageGestures({
