@@ -6,9 +6,9 @@ import {
   type MeshSnapshot,
 } from '../domain/mesh/meshSnapshot';
 import type { StoreThunk } from './createStore';
-import { selectDraftGuidance } from './reviewSelectors';
-import { applyAutoCorrect, discardDraft, setSaveStatus } from './slices/draftSlice';
-import { beginFreeze, openSheet, setFrozenFace, setPreviewEffect } from './slices/liveSlice';
+import { selectDraftGuidance, selectSaveStatus } from './reviewSelectors';
+import { applyAutoCorrect, beginSave, discardDraft, setSaveStatus } from './slices/draftSlice';
+import { beginFreeze, openSheet, setFrozenFace, startPreview } from './slices/liveSlice';
 import { createPlan } from './planThunks';
 import { updateDisplay, type DisplayState } from './slices/reviewSlice';
 import { showToast } from './slices/shellSlice';
@@ -68,8 +68,8 @@ export function startPainting(): StoreThunk<Promise<void>> {
   return dispatch =>
     dispatch(
       freezeFace(() => {
-        dispatch(updateDisplay({ scope: 'live', displayMode: 'map' }));
         dispatch(openSheet('paint'));
+        dispatch(updateDisplay({ scope: 'live', displayMode: 'map' }));
       }),
     );
 }
@@ -80,7 +80,7 @@ export function previewPrinciple(
   displayMode: DisplayState['displayMode'],
 ): StoreThunk {
   return dispatch => {
-    dispatch(setPreviewEffect(effect));
+    dispatch(startPreview(effect));
     dispatch(updateDisplay({ scope: 'live', displayMode, showPatches: true, isUndone: false }));
   };
 }
@@ -96,15 +96,14 @@ export function startNewPlan(): StoreThunk {
 export function saveDraft(): StoreThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const state = getState();
-    const { meshSnapshot, saveStatus } = state.draft;
-    if (!meshSnapshot || saveStatus !== 'unsaved') {
+    const { meshSnapshot } = state.draft;
+    if (!meshSnapshot || selectSaveStatus(state) !== 'unsaved') {
       return;
     }
     const guidance = selectDraftGuidance(state);
-    dispatch(setSaveStatus('saving'));
-    const isSaved = await dispatch(
-      createPlan({ meshSnapshot, guidance, overlayId: state.review.live.overlayId }),
-    );
+    const { overlayId } = state.review.live;
+    dispatch(beginSave({ overlayId }));
+    const isSaved = await dispatch(createPlan({ meshSnapshot, guidance, overlayId }));
     // A draft that changed during the write has its own status.
     if (selectDraftGuidance(getState()) === guidance) {
       dispatch(setSaveStatus(isSaved ? 'saved' : 'unsaved'));

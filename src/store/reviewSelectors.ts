@@ -6,6 +6,7 @@ import { sortGuidance } from '../domain/guidance/stepOrder';
 import { decodeMeshSnapshot, type MeshSnapshot } from '../domain/mesh/meshSnapshot';
 import type { ReviewContent } from '../domain/plan/reviewContent';
 import type { StoreState } from './createStore';
+import type { SaveStatus } from './slices/draftSlice';
 import type { DisplayState, ReviewScope } from './slices/reviewSlice';
 import { selectSettings } from './slices/settingsSlice';
 
@@ -23,6 +24,12 @@ export const selectDraftGuidance = createSelector(
       ? computeGuidance(decodeMeshSnapshot(meshSnapshot).vertices, manualItems)
       : sortGuidance(manualItems),
 );
+
+/** A plan includes its overlay, so a saved draft with another overlay is unsaved. */
+export function selectSaveStatus({ draft, review }: StoreState): SaveStatus {
+  const isOverlayChanged = draft.savedOverlayId !== review.live.overlayId;
+  return draft.saveStatus === 'saved' && isOverlayChanged ? 'unsaved' : draft.saveStatus;
+}
 
 export function selectDisplay(state: StoreState, scope: ReviewScope): DisplayState {
   return state.review[scope];

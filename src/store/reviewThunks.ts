@@ -8,7 +8,7 @@ import {
   type LayerState,
 } from './reviewSelectors';
 import { openSheet } from './slices/liveSlice';
-import { updateDisplay, type ReviewScope } from './slices/reviewSlice';
+import { highlightItems, updateDisplay, type ReviewScope } from './slices/reviewSlice';
 
 /** Shows the step that holds `item`, with its patch highlighted. */
 export function showStep(scope: ReviewScope, item: Guidance): StoreThunk {
@@ -16,7 +16,7 @@ export function showStep(scope: ReviewScope, item: Guidance): StoreThunk {
     const stepItems =
       buildPlanSteps(selectGuidance(getState(), scope)).find(items => items.includes(item)) ?? [];
     const selectedGuidanceIds = stepItems.map(({ id }) => id);
-    dispatch(updateDisplay({ scope, panelMode: 'steps', selectedGuidanceIds, isUndone: false }));
+    dispatch(highlightItems({ scope, panelMode: 'steps', selectedGuidanceIds }));
   };
 }
 

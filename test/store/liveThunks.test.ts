@@ -4,10 +4,18 @@ import {
   previewPrinciple,
   resumeFace,
   runAutoCorrect,
+  saveDraft,
   startNewPlan,
 } from '../../src/store/liveThunks';
-import { selectDraftGuidance, selectStreamContent } from '../../src/store/reviewSelectors';
+import { readPlan } from '../../src/store/planThunks';
+import {
+  selectDraftGuidance,
+  selectSaveStatus,
+  selectStreamContent,
+} from '../../src/store/reviewSelectors';
+import { setLiveLayers, showStep } from '../../src/store/reviewThunks';
 import { addManualItem, removeManualItem } from '../../src/store/slices/draftSlice';
+import { endPreview } from '../../src/store/slices/liveSlice';
 import { setReviewedPlan, updateDisplay } from '../../src/store/slices/reviewSlice';
 import { createFakeServices } from '../support/fakeServices';
 import { createManualItem, createReplayVertices } from '../support/meshFixtures';
@@ -107,6 +115,43 @@ test('previewPrinciple shows one effect and leaves the draft unchanged', async (
     new Set(['recede']),
   );
   expect(store.getState().draft).toBe(expectedDraft);
+});
+
+test('endPreview returns to the step and the view that the first preview replaced', async () => {
+  await store.dispatch(runAutoCorrect());
+  store.dispatch(showStep('live', getDraftGuidance()[2]));
+  const expectedDisplay = store.getState().review.live;
+  store.dispatch(previewPrinciple('recede', 'effect'));
+  store.dispatch(previewPrinciple('lift', 'effect'));
+  store.dispatch(endPreview());
+
+  expect(store.getState().review.live).toEqual(expectedDisplay);
+  expect(store.getState().live).toMatchObject({ activeSheet: 'panel', previewEffect: null });
+});
+
+test('showStep shows patches and arrows when both are switched off', async () => {
+  await store.dispatch(runAutoCorrect());
+  store.dispatch(setLiveLayers({ showPatches: false, showArrows: false }));
+  store.dispatch(showStep('live', getDraftGuidance()[0]));
+  expect(store.getState().review.live).toMatchObject({ showPatches: true, showArrows: true });
+});
+
+test('a saved draft can be saved again only while its overlay differs', async () => {
+  await store.dispatch(runAutoCorrect());
+  await store.dispatch(saveDraft());
+  for (const [overlayId, expectedStatus] of [
+    ['dodeca', 'unsaved'],
+    [null, 'saved'],
+    ['dodeca', 'unsaved'],
+  ]) {
+    store.dispatch(setLiveLayers({ overlayId }));
+    expect(selectSaveStatus(store.getState())).toBe(expectedStatus);
+  }
+  await store.dispatch(saveDraft());
+
+  expect(selectSaveStatus(store.getState())).toBe('saved');
+  const plan = await store.dispatch(readPlan(store.getState().plans.lastCreatedPlanId));
+  expect(plan.overlayId).toBe('dodeca');
 });
 
 test('startNewPlan drops the draft and releases the frozen picture', async () => {

@@ -1,15 +1,16 @@
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colours, fonts, legendTextColours, radii } from '../../config/theme';
+import { colours, fonts, legendTextColours, radii, sizes } from '../../config/theme';
 import type { Guidance } from '../../domain/guidance/guidanceSchema';
 import { getEffectName, getProductName, getRegionName } from '../../domain/guidance/phrases';
 import { useStoreDispatch } from '../../store/hooks';
 import { removeManualItem } from '../../store/slices/draftSlice';
-import { updateDisplay, type ReviewScope } from '../../store/slices/reviewSlice';
+import { highlightItems, type ReviewScope } from '../../store/slices/reviewSlice';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Touchable } from '../Touchable';
+import { formatVertexCount } from './formatVertexCount';
 import { GuidanceActions } from './GuidanceActions';
 import { StepBadge } from './StepBadge';
 
@@ -24,10 +25,13 @@ export const GuidanceRow = memo(
   ({ scope, item, stepNumber, isSelected }: GuidanceRowProps): ReactElement => {
     const dispatch = useStoreDispatch();
     const regionName = getRegionName(item.region);
-    const vertexCount = item.vertexIds.length;
     const toggleSelection = (): void => {
       dispatch(
-        updateDisplay({ scope, selectedGuidanceIds: isSelected ? [] : [item.id], isUndone: false }),
+        highlightItems({
+          scope,
+          panelMode: 'list',
+          selectedGuidanceIds: isSelected ? [] : [item.id],
+        }),
       );
     };
     return (
@@ -52,7 +56,7 @@ export const GuidanceRow = memo(
         {item.source === 'manual' && (
           <View style={styles.manualRow}>
             <AppText variant="captionStrong" colour={legendTextColours.cyan} style={styles.text}>
-              Painted by you · {vertexCount} {vertexCount === 1 ? 'vertex' : 'vertices'}
+              Painted by you · {formatVertexCount(item.vertexIds.length)}
             </AppText>
             {scope === 'live' && (
               <IconButton
@@ -91,7 +95,7 @@ const styles = StyleSheet.create({
   manualRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
     marginLeft: 52,
     paddingRight: 4,
     borderTopWidth: 1,

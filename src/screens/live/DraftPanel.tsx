@@ -11,6 +11,7 @@ import { colours } from '../../config/theme';
 import { NOTICES } from '../../domain/guidance/phrases';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { saveDraft, startNewPlan } from '../../store/liveThunks';
+import { selectSaveStatus } from '../../store/reviewSelectors';
 import { AutoCorrectButton } from './AutoCorrectButton';
 import type { LiveStatus } from './useFaceTracking';
 
@@ -22,10 +23,11 @@ interface DraftPanelProps {
 /** The panel of Live View's draft, which adds Save and New plan. */
 export function DraftPanel({ status, onClose }: DraftPanelProps): ReactElement {
   const dispatch = useStoreDispatch();
-  const { meshSnapshot, manualItems, saveStatus } = useStoreSelector(state => state.draft);
+  const draft = useStoreSelector(state => state.draft);
+  const saveStatus = useStoreSelector(selectSaveStatus);
   const [isConfirming, setConfirming] = useState(false);
-  const hasDraft = meshSnapshot !== null;
-  const hasUnsavedPaint = manualItems.length > 0 && saveStatus !== 'saved';
+  const hasDraft = draft.meshSnapshot !== null;
+  const hasUnsavedPaint = draft.manualItems.length > 0 && draft.saveStatus !== 'saved';
 
   return (
     <>
@@ -39,6 +41,7 @@ export function DraftPanel({ status, onClose }: DraftPanelProps): ReactElement {
               label={saveStatus === 'saved' ? 'Saved' : 'Save'}
               disabled={saveStatus !== 'unsaved'}
               onPress={() => dispatch(saveDraft())}
+              style={styles.save}
             />
           )
         }
@@ -81,5 +84,7 @@ export function DraftPanel({ status, onClose }: DraftPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Both labels get the same width, so saving does not move the header.
+  save: { minWidth: 64, paddingHorizontal: 8 },
   note: { padding: 4 },
 });

@@ -8,7 +8,7 @@ import type { Effect } from '../../domain/guidance/guidanceSchema';
 import { getEffectName } from '../../domain/guidance/phrases';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useStoreDispatch } from '../../store/hooks';
-import { setPreviewEffect } from '../../store/slices/liveSlice';
+import { endPreview } from '../../store/slices/liveSlice';
 
 interface PreviewBannerProps {
   effect: Effect;
@@ -28,7 +28,7 @@ export function PreviewBanner({ effect }: PreviewBannerProps): ReactElement {
           </AppText>
         )}
       </LiveRegion>
-      <Button label="End preview" onPress={() => dispatch(setPreviewEffect(null))} />
+      <Button label="End preview" onPress={() => dispatch(endPreview())} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { Guidance } from '../../domain/guidance/guidanceSchema';
 import type { MeshSnapshot } from '../../domain/mesh/meshSnapshot';
 import { resetAllState } from '../resetAllState';
 
-type SaveStatus = 'unsaved' | 'saving' | 'saved';
+export type SaveStatus = 'unsaved' | 'saving' | 'saved';
 
 /** The inputs of Live View's plan. `selectDraftGuidance` derives its items. */
 interface DraftState {
@@ -14,6 +14,8 @@ interface DraftState {
   /** Oldest first. */
   manualItems: Guidance[];
   saveStatus: SaveStatus;
+  /** The overlay that the latest save stored with the plan. */
+  savedOverlayId: string | null;
 }
 
 const initialState: DraftState = {
@@ -21,6 +23,7 @@ const initialState: DraftState = {
   autoCorrectCount: 0,
   manualItems: [],
   saveStatus: 'unsaved',
+  savedOverlayId: null,
 };
 
 const draftSlice = createSlice({
@@ -49,6 +52,10 @@ const draftSlice = createSlice({
         state.meshSnapshot = null;
       }
     },
+    beginSave(state, { payload }: PayloadAction<{ overlayId: string | null }>) {
+      state.saveStatus = 'saving';
+      state.savedOverlayId = payload.overlayId;
+    },
     setSaveStatus(state, { payload }: PayloadAction<SaveStatus>) {
       state.saveStatus = payload;
     },
@@ -58,5 +65,11 @@ const draftSlice = createSlice({
 });
 
 export const draftReducer = draftSlice.reducer;
-export const { applyAutoCorrect, addManualItem, removeManualItem, setSaveStatus, discardDraft } =
-  draftSlice.actions;
+export const {
+  applyAutoCorrect,
+  addManualItem,
+  removeManualItem,
+  beginSave,
+  setSaveStatus,
+  discardDraft,
+} = draftSlice.actions;

@@ -18,6 +18,8 @@ interface LiveState {
   activeSheet: LiveSheetName | null;
   /** The principle that "Try it on my face" shows in place of the draft. */
   previewEffect: Effect | null;
+  /** The sheet that `endPreview` opens again. */
+  sheetBeforePreview: LiveSheetName | null;
 }
 
 const initialState: LiveState = {
@@ -25,6 +27,7 @@ const initialState: LiveState = {
   isFreezing: false,
   activeSheet: null,
   previewEffect: null,
+  sheetBeforePreview: null,
 };
 
 const liveSlice = createSlice({
@@ -45,9 +48,16 @@ const liveSlice = createSlice({
     closeSheet(state) {
       state.activeSheet = null;
     },
-    setPreviewEffect(state, { payload }: PayloadAction<Effect | null>) {
+    startPreview(state, { payload }: PayloadAction<Effect>) {
+      if (!state.previewEffect) {
+        state.sheetBeforePreview = state.activeSheet;
+      }
       state.previewEffect = payload;
       state.activeSheet = null;
+    },
+    endPreview(state) {
+      state.previewEffect = null;
+      state.activeSheet = state.sheetBeforePreview;
     },
   },
   extraReducers: builder =>
@@ -63,5 +73,5 @@ const liveSlice = createSlice({
 });
 
 export const liveReducer = liveSlice.reducer;
-export const { beginFreeze, setFrozenFace, openSheet, closeSheet, setPreviewEffect } =
+export const { beginFreeze, setFrozenFace, openSheet, closeSheet, startPreview, endPreview } =
   liveSlice.actions;

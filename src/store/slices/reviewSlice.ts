@@ -3,7 +3,8 @@ import type { Guidance } from '../../domain/guidance/guidanceSchema';
 import type { Segment } from '../../domain/measurement/ratios';
 import type { MeshSnapshot } from '../../domain/mesh/meshSnapshot';
 import { resetAllState } from '../resetAllState';
-import { addManualItem, applyAutoCorrect, discardDraft } from './draftSlice';
+import { addManualItem, applyAutoCorrect, discardDraft, removeManualItem } from './draftSlice';
+import { endPreview, openSheet, startPreview } from './liveSlice';
 
 /** Live View and Plan detail each keep their own display state. */
 export type ReviewScope = 'live' | 'saved';
@@ -32,6 +33,8 @@ interface ReviewedPlan {
 interface ReviewState extends Record<ReviewScope, DisplayState> {
   /** The plan that Plan detail has open. */
   savedPlan: ReviewedPlan | null;
+  /** The fields of `live` that a preview changes, to restore when it ends. */
+  displayBeforePreview: Partial<DisplayState> | null;
   /** By overlay ID; an overlay without an entry uses `Settings.defaultOpacity`. */
   overlayOpacities: Partial<Record<string, number>>;
 }
@@ -58,6 +61,7 @@ const initialState: ReviewState = {
   live: INITIAL_DISPLAY,
   saved: INITIAL_DISPLAY,
   savedPlan: null,
+  displayBeforePreview: null,
   overlayOpacities: {},
 };
 
@@ -73,6 +77,22 @@ const reviewSlice = createSlice({
     ) {
       Object.assign(state[scope], changes);
     },
+    /** Selects items, and shows the layers that highlight them if none is visible. */
+    highlightItems(
+      state,
+      {
+        payload: { scope, ...selection },
+      }: PayloadAction<
+        { scope: ReviewScope } & Pick<DisplayState, 'panelMode' | 'selectedGuidanceIds'>
+      >,
+    ) {
+      const display = Object.assign(state[scope], selection);
+      display.isUndone = false;
+      if (!display.showPatches && !display.showArrows) {
+        display.showPatches = true;
+        display.showArrows = true;
+      }
+    },
     setOverlayOpacity(state, { payload }: PayloadAction<{ overlayId: string; opacity: number }>) {
       state.overlayOpacities[payload.overlayId] = payload.opacity;
     },
@@ -84,10 +104,24 @@ const reviewSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(resetAllState, () => initialState)
+      .addCase(removeManualItem, ({ live }, { payload: guidanceId }) => {
+        if (live.selectedGuidanceIds.includes(guidanceId)) {
+          live.selectedGuidanceIds = [];
+        }
+      })
+      .addCase(startPreview, state => {
+        const { displayMode, showPatches, isUndone } = state.live;
+        state.displayBeforePreview ??= { displayMode, showPatches, isUndone };
+      })
+      .addMatcher(isAnyOf(endPreview, openSheet, applyAutoCorrect), state => {
+        Object.assign(state.live, state.displayBeforePreview);
+        state.displayBeforePreview = null;
+      })
       .addMatcher(isAnyOf(applyAutoCorrect, addManualItem, discardDraft), state => {
         Object.assign(state.live, PLAN_DISPLAY);
       }),
 });
 
 export const reviewReducer = reviewSlice.reducer;
-export const { updateDisplay, setOverlayOpacity, setReviewedPlan } = reviewSlice.actions;
+export const { updateDisplay, highlightItems, setOverlayOpacity, setReviewedPlan } =
+  reviewSlice.actions;

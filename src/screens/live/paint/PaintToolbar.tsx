@@ -1,6 +1,7 @@
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft';
 import type { ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
+import { formatVertexCount } from '../../../components/panel/formatVertexCount';
 import { StatusChip } from '../../../components/StatusChip';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 import { undoPaintEdit } from '../../../store/paintThunks';
@@ -13,7 +14,7 @@ export function PaintToolbar(): ReactElement {
   const canUndo = useStoreSelector(state => state.paint.edits.length > 0);
   return (
     <>
-      <StatusChip label={`${vertexCount} ${vertexCount === 1 ? 'vertex' : 'vertices'} selected`} />
+      <StatusChip label={`${formatVertexCount(vertexCount)} selected`} />
       <IconButton
         icon={faRotateLeft}
         label="Undo"

@@ -1,0 +1,3 @@
+export function formatVertexCount(vertexCount: number): string {
+  return `${vertexCount} ${vertexCount === 1 ? 'vertex' : 'vertices'}`;
+}
