@@ -30,8 +30,8 @@ export const WireframeLayer = memo(
           <Path
             {...pathProps}
             stroke={colours.halo}
-            strokeOpacity={0.22}
-            strokeWidth={UNITS_PER_POINT}
+            strokeOpacity={0.14}
+            strokeWidth={2 * UNITS_PER_POINT}
           />
         )}
         <Path
@@ -39,7 +39,7 @@ export const WireframeLayer = memo(
           testID="wireframe"
           stroke={colours.line}
           strokeOpacity={isFaded ? 0.14 : 0.55}
-          strokeWidth={0.5 * UNITS_PER_POINT}
+          strokeWidth={(hasHalo ? 0.9 : 0.5) * UNITS_PER_POINT}
         />
       </>
     );

@@ -131,6 +131,6 @@ export function PlanPanel({
 }
 
 const styles = StyleSheet.create({
-  undo: { paddingHorizontal: 14 },
+  undo: { paddingHorizontal: 12 },
   start: { flex: 1, paddingHorizontal: 8 },
 });

@@ -24,10 +24,15 @@ export function SheetHeader({
   children,
   onClose,
 }: SheetHeaderProps): ReactElement {
+  const isLargeText = useLargeText();
   return (
     <View style={styles.header}>
-      <View style={[styles.titles, useLargeText() && styles.wideTitles]}>
-        <AppText role="heading" variant={isCompact ? 'subheading' : 'heading'} numberOfLines={2}>
+      <View style={[styles.titles, isLargeText && styles.wideTitles]}>
+        <AppText
+          role="heading"
+          variant={isCompact || isLargeText ? 'subheading' : 'heading'}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
         {subtitle && !isCompact && (
@@ -46,7 +51,7 @@ export function SheetHeader({
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  titles: { flexGrow: 1, flexBasis: 112, paddingLeft: 4 },
+  titles: { flexGrow: 1, flexBasis: 100, paddingLeft: 4 },
   wideTitles: { flexBasis: '75%' },
   controls: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

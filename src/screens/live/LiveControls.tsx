@@ -7,6 +7,7 @@ import { GradientFill } from '../../components/GradientFill';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { colours, sizes } from '../../config/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { startPainting } from '../../store/liveThunks';
@@ -41,14 +42,16 @@ export function LiveControls({ status, onLayout }: LiveControlsProps): ReactElem
   const dispatch = useStoreDispatch();
   const previewEffect = useStoreSelector(state => state.live.previewEffect);
   const freezeControl = useFreezeControl(status);
+  const isLargeText = useLargeText();
   return (
     <View style={[styles.controls, { paddingBottom: useTabBarInset() + 12 }]} onLayout={onLayout}>
       <GradientFill direction="down" stops={SCRIM_STOPS} />
       <View style={styles.column}>
         {previewEffect ? <PreviewBanner effect={previewEffect} /> : <LayerChips />}
+        {isLargeText && <AutoCorrectButton status={status} />}
         <View style={styles.actions}>
           <ToolButton {...freezeControl} />
-          <AutoCorrectButton status={status} />
+          {!isLargeText && <AutoCorrectButton status={status} />}
           <ToolButton
             label="Paint"
             icon={faPaintbrush}

@@ -8,6 +8,7 @@ import { DisplayModeSwitch } from '../../components/review/DisplayModeSwitch';
 import { useSheetHost } from '../../components/sheet/SheetHost';
 import { StatusChip } from '../../components/StatusChip';
 import { colours } from '../../config/theme';
+import { useLargeText } from '../../hooks/useLargeText';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
 import { selectGuidance } from '../../store/reviewSelectors';
 import { openSheet } from '../../store/slices/liveSlice';
@@ -32,15 +33,16 @@ export function LiveToolbar({ status, isSheetOpen }: LiveToolbarProps): ReactEle
   const dispatch = useStoreDispatch();
   const hasGuidance = useStoreSelector(state => selectGuidance(state, 'live').length > 0);
   const freezeControl = useFreezeControl(status);
-  const { isNarrow } = useSheetHost();
+  const isLargeText = useLargeText();
+  const isCompact = useSheetHost().isNarrow || isLargeText;
   const modeSwitch = hasGuidance && <DisplayModeSwitch scope="live" />;
 
   return (
     <>
       <StatusChip {...STATUS_CHIPS[status]} />
-      {(isSheetOpen || !isNarrow) && modeSwitch}
+      {(isSheetOpen || !isCompact) && modeSwitch}
       {isSheetOpen &&
-        (isNarrow ? (
+        (isCompact ? (
           <IconButton {...freezeControl} background="floating" />
         ) : (
           <Button {...freezeControl} variant="floating" style={styles.freeze} />
@@ -56,7 +58,9 @@ export function LiveToolbar({ status, isSheetOpen }: LiveToolbarProps): ReactEle
           <PairingButton />
         </View>
       )}
-      {!isSheetOpen && isNarrow && modeSwitch && <View style={styles.secondRow}>{modeSwitch}</View>}
+      {!isSheetOpen && isCompact && modeSwitch && (
+        <View style={styles.secondRow}>{modeSwitch}</View>
+      )}
     </>
   );
 }

@@ -31,7 +31,7 @@ export const RatioRow = memo(
       style={[styles.row, isSelected && styles.selectedRow]}
     >
       <View style={styles.line}>
-        <AppText variant="label" style={styles.column}>
+        <AppText variant="label" style={styles.label}>
           {ratioDef.label}
         </AppText>
         <AppText style={styles.digits}>{deviationText}</AppText>
@@ -40,11 +40,11 @@ export const RatioRow = memo(
         <AppText
           variant="caption"
           colour={colours.textSecondary}
-          style={[styles.column, styles.digits]}
+          style={[styles.reading, styles.digits]}
         >
           {valueText} · {targetText}
         </AppText>
-        <View style={[styles.column, styles.track]}>
+        <View style={styles.track}>
           <View
             testID="deviation-bar"
             style={[
@@ -66,9 +66,12 @@ const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: 12, paddingVertical: 7, borderRadius: radii.card },
   selectedRow: { backgroundColor: colours.control },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  column: { flex: 1 },
+  label: { flex: 1 },
+  reading: { flexGrow: 1, maxWidth: '80%' },
   digits: { fontVariant: ['tabular-nums'] },
   track: {
+    flexBasis: '48%',
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     height: 3,

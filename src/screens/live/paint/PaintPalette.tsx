@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { useSheetHost } from '../../../components/sheet/SheetHost';
 import { Swatch } from '../../../components/Swatch';
 import { Touchable } from '../../../components/Touchable';
 import { COMPACT_FONT_SCALE, legendColours } from '../../../config/theme';
@@ -14,8 +15,13 @@ import { selectHasSelection } from '../../../store/slices/paintSlice';
 export function PaintPalette(): ReactElement {
   const dispatch = useStoreDispatch();
   const hasSelection = useStoreSelector(selectHasSelection);
+  const { isNarrow } = useSheetHost();
   return (
-    <View role="group" aria-label="Colour of the selection" style={styles.row}>
+    <View
+      role="group"
+      aria-label="Colour of the selection"
+      style={[styles.row, isNarrow && styles.narrowRow]}
+    >
       {LEGEND.map(({ colour, name, shortLabel }) => (
         <Touchable
           key={colour}
@@ -42,7 +48,8 @@ export function PaintPalette(): ReactElement {
 
 // The margin and the font size let seven 44 pt targets share one row of a 320 pt screen.
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, marginHorizontal: -12 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  narrowRow: { marginHorizontal: -12 },
   swatch: { flexGrow: 1, alignItems: 'center' },
   caption: { fontSize: 11 },
 });
