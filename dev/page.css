@@ -21,21 +21,20 @@ html {
   html {
     --frame-width: 390px;
     --frame-height: 844px;
+    --max-frame-height: max(568px, 100vh - 32px);
   }
   html[data-frame='smallPhone'] {
     --frame-width: 320px;
     --frame-height: 568px;
   }
   html[data-frame='tablet'] {
-    --frame-width: 820px;
+    /* It stays portrait in a short window. */
+    --frame-width: min(820px, 0.9 * var(--max-frame-height));
     --frame-height: 1180px;
   }
   html[data-frame='tabletLandscape'] {
-    --frame-width: 1180px;
-    --frame-height: 820px;
-  }
-  html[data-frame='phone'] body {
-    max-height: max(568px, 100vh - 32px);
+    --frame-width: min(1180px, 100vw - 288px);
+    --frame-height: min(820px, 0.8 * var(--frame-width));
   }
 
   html:not([data-frame='window']) {
@@ -47,7 +46,7 @@ html {
     body {
       flex: none;
       width: var(--frame-width);
-      height: var(--frame-height);
+      height: min(var(--frame-height), var(--max-frame-height));
       margin: auto;
       transform: translate(0);
     }
