@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { colours, durationsMs, radii, sizes } from '../config/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
@@ -39,8 +39,16 @@ export function ConfirmationPrompt({
       animationInTiming={isMotionReduced ? 1 : durationsMs.short}
       backdropTransitionInTiming={isMotionReduced ? 1 : durationsMs.short}
       onBackButtonPress={onCancel}
-      // A stray tap must not discard typed text.
-      onBackdropPress={children ? undefined : onCancel}
+      backdropOpacity={1}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          // An accidental tap must not discard typed text.
+          onPress={children ? undefined : () => onCancel()}
+          style={styles.scrim}
+        />
+      }
     >
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <ScrollView
@@ -75,6 +83,7 @@ export function ConfirmationPrompt({
 }
 
 const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colours.scrim },
   container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   card: {
     flexGrow: 0,
