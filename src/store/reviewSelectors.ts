@@ -44,7 +44,14 @@ export function selectGuidance(state: StoreState, scope: ReviewScope): Guidance[
   return previewEffect ? getPrincipleGuidance(previewEffect) : selectDraftGuidance(state);
 }
 
-export function selectOverlayOpacity(state: StoreState, overlayId: string | null): number {
+/** Changes with each new plan, preview and step, whose patches may lie outside a zoomed view. */
+export function selectZoomResetKey(state: StoreState, scope: ReviewScope): string {
+  const { panelMode, selectedGuidanceIds } = selectDisplay(state, scope);
+  const stepItemId = panelMode === 'steps' ? selectedGuidanceIds[0] : null;
+  return [state.draft.autoCorrectCount, state.live.previewEffect, stepItemId].join();
+}
+
+function selectOverlayOpacity(state: StoreState, overlayId: string | null): number {
   return state.review.overlayOpacities[overlayId ?? ''] ?? selectSettings(state).defaultOpacity;
 }
 

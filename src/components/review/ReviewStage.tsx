@@ -1,7 +1,11 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { findBadgeItem, findPatchItem } from '../../domain/geometry/guidanceLookup';
 import { useStoreDispatch, useStoreSelector } from '../../store/hooks';
-import { selectDisplay, selectReviewContent } from '../../store/reviewSelectors';
+import {
+  selectDisplay,
+  selectReviewContent,
+  selectZoomResetKey,
+} from '../../store/reviewSelectors';
 import { selectItemOnFace } from '../../store/reviewThunks';
 import { selectPaintSelection } from '../../store/slices/paintSlice';
 import type { ReviewScope } from '../../store/slices/reviewSlice';
@@ -53,7 +57,7 @@ export function ReviewStage({
   const sweepCount = useStoreSelector(state =>
     scope === 'live' ? state.draft.autoCorrectCount : 0,
   );
-  const previewEffect = useStoreSelector(state => state.live.previewEffect);
+  const zoomResetKey = useStoreSelector(state => selectZoomResetKey(state, scope));
   const [isHeld, setHeld] = useState(false);
 
   const { showPatches, selectedGuidanceIds: selectedIds } = viewState;
@@ -91,7 +95,7 @@ export function ReviewStage({
     <FaceStage
       {...stageProps}
       mirror={mirror}
-      zoomResetKey={`${sweepCount}-${previewEffect}`}
+      zoomResetKey={zoomResetKey}
       handlers={paintHandlers ?? reviewHandlers}
     >
       {mesh => (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -6,6 +6,7 @@ import { LiveRegion } from '../../components/LiveRegion';
 import { colours, radii } from '../../config/theme';
 import type { Effect } from '../../domain/guidance/guidanceSchema';
 import { getEffectName } from '../../domain/guidance/phrases';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLargeText } from '../../hooks/useLargeText';
 import { useStoreDispatch } from '../../store/hooks';
 import { endPreview } from '../../store/slices/liveSlice';
@@ -18,6 +19,8 @@ interface PreviewBannerProps {
 export function PreviewBanner({ effect }: PreviewBannerProps): ReactElement {
   const dispatch = useStoreDispatch();
   const title = `Preview: ${getEffectName(effect)}`;
+  const onEnd = useCallback(() => dispatch(endPreview()), [dispatch]);
+  useHardwareBack(onEnd);
   return (
     <View style={styles.banner}>
       <LiveRegion announcement={title} style={styles.text}>
@@ -28,7 +31,7 @@ export function PreviewBanner({ effect }: PreviewBannerProps): ReactElement {
           </AppText>
         )}
       </LiveRegion>
-      <Button label="End preview" onPress={() => dispatch(endPreview())} />
+      <Button label="End preview" onPress={onEnd} />
     </View>
   );
 }
