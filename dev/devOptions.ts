@@ -11,7 +11,7 @@ export const DEV_OPTION_VALUES = {
 } as const;
 
 export type DevOptionName = keyof typeof DEV_OPTION_VALUES;
-export type DevOptions = { [Name in DevOptionName]: (typeof DEV_OPTION_VALUES)[Name][number] };
+type DevOptions = { [Name in DevOptionName]: (typeof DEV_OPTION_VALUES)[Name][number] };
 
 function parseDevOptions(): DevOptions {
   const parameters = new URLSearchParams(location.search);

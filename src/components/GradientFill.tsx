@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-export interface GradientStop {
+interface GradientStop {
   offset: number;
   colour: string;
   opacity?: number;

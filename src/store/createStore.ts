@@ -32,7 +32,7 @@ const reducer = combineReducers({
 export type StoreState = ReturnType<typeof reducer>;
 export type StoreDispatch = ThunkDispatch<StoreState, ThunkExtra, UnknownAction>;
 export type StoreThunk<Result = void> = ThunkAction<Result, StoreState, ThunkExtra, UnknownAction>;
-export type ChiaroStore = Store<StoreState> & { dispatch: StoreDispatch };
+type ChiaroStore = Store<StoreState> & { dispatch: StoreDispatch };
 
 export function createStore(services: Services): ChiaroStore {
   return configureStore({

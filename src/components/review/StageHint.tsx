@@ -11,7 +11,7 @@ import { useSheetOcclusion } from '../sheet/SheetHost';
 interface StageHintProps {
   scope: ReviewScope;
   /** Takes precedence over the hint about Effect view. */
-  captureHint?: string | null;
+  captureHint?: string;
   /** Height of the controls along the bottom edge while no sheet is open. */
   bottomInset?: number;
 }

@@ -36,7 +36,7 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
   const [measuredSize, onLayout] = useLayoutSize();
   const [isExpanded, setExpanded] = useState(useLargeText());
   const { offset, settleSheet } = useSheetPresence(onClose);
-  const isContentDue = useAfterPaint() || fitsContent;
+  const isContentMounted = useAfterPaint() || fitsContent;
 
   const { isSidePanel, setOcclusion } = host;
   const width = Math.min(sizes.sidePanel, host.width / 2);
@@ -93,7 +93,7 @@ export function Sheet({ label, header, children, fitsContent, onClose }: SheetPr
           {header}
         </View>
       </GestureDetector>
-      {isContentDue && children}
+      {isContentMounted && children}
       {!isSidePanel && <View style={[styles.underlay, { height: maxHeight - height }]} />}
     </Animated.View>
   );

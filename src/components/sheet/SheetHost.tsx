@@ -11,7 +11,7 @@ import type { Size } from '../../domain/geometry/shapes';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 
 /** How far the open sheet reaches into its host from each edge, in points. */
-export interface SheetOcclusion {
+interface SheetOcclusion {
   bottom: number;
   right: number;
 }

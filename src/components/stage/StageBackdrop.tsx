@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colours } from '../../config/theme';
 
-/** Fills its parent with the soft studio light that sits behind every face. */
+/** Fills its parent with the radial gradient behind every face. */
 export const StageBackdrop = memo((): ReactElement => {
   const gradientId = useId();
   return (

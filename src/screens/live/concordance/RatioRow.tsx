@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   selectedRow: { backgroundColor: colours.control },
   line: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flex: 1 },
-  reading: { flexGrow: 1, maxWidth: '80%' },
+  reading: { flexGrow: 1, flexShrink: 0, maxWidth: '80%' },
   digits: { fontVariant: ['tabular-nums'] },
   track: {
     flexBasis: '48%',

@@ -20,7 +20,7 @@ interface OverlayOptionProps {
 export const OverlayOption = memo(
   ({ overlayId, name, isSelected, columnCount, previewSize }: OverlayOptionProps): ReactElement => {
     const dispatch = useStoreDispatch();
-    const hasPainted = useAfterPaint();
+    const isPreviewMounted = useAfterPaint();
     return (
       <Touchable
         role="radio"
@@ -30,7 +30,7 @@ export const OverlayOption = memo(
       >
         <View aria-hidden style={[styles.preview, isSelected && styles.selectedPreview]}>
           <View style={{ width: previewSize, height: previewSize }}>
-            {hasPainted && <OverlayPreview overlayId={overlayId} size={previewSize} />}
+            {isPreviewMounted && <OverlayPreview overlayId={overlayId} size={previewSize} />}
           </View>
         </View>
         <AppText
