@@ -82,10 +82,11 @@ test('the patches follow the live face after Resume', async ({ page }) => {
 
 test('a double tap does not press the control that replaces the first', async ({ page }) => {
   await openApp(page);
-  await pressButton(page, 'Paint');
-  // The Settings tab takes the position of Done.
-  await getButton(page, 'Done').dblclick({ delay: 40 });
-  await expect(page.getByRole('tab', { name: 'Live', selected: true })).toBeVisible();
+  await runAutoCorrect(page);
+  await pressButton(page, 'Start step by step');
+  // "Close panel" takes the position of "All steps".
+  await getButton(page, 'All steps').dblclick();
+  await expect(getGuidanceRows(page)).toHaveCount(12);
 });
 
 test('granting the camera in system settings starts tracking without a restart', async ({
