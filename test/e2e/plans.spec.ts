@@ -153,6 +153,8 @@ test('notes survive an immediate reload, a failed save, leaving and backgroundin
   await getCards(page).click();
   await pressButton(page, 'Notes');
   await expect(getNotesField(page)).toBeFocused();
+  await page.locator('[aria-label="Plan actions"]').focus();
+  await expect(getNotesField(page)).toBeFocused();
   await page.keyboard.type('Blend\nup');
   await reloadLibrary(page);
   await getCards(page).click();
