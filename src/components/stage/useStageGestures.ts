@@ -98,7 +98,11 @@ export function useStageGestures({
       numberOfTaps: 2,
       maxDistance: TOUCH_SLOP * 3,
       maxDelay: DOUBLE_TAP_INTERVAL_MS,
-      onActivate: ({ x, y }) => zoomControl.toggleZoom({ x, y }),
+      onActivate: ({ x, y }) => {
+        if (!isMultiTouch.current) {
+          zoomControl.toggleZoom({ x, y });
+        }
+      },
     }),
     useLongPressGesture({
       enabled: Boolean(onHoldChange),
