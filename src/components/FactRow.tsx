@@ -23,5 +23,5 @@ export function FactRow({ label, value }: FactRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   label: { minWidth: 48 },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });
