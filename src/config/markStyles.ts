@@ -1,3 +1,4 @@
+import { colord } from 'colord';
 import { hasSoftEdge } from '../domain/geometry/patchOutline';
 import { UNITS_PER_POINT } from '../domain/geometry/pathUnits';
 import type { PatchGroup } from '../domain/geometry/planGroups';
@@ -27,6 +28,8 @@ export const ARROW_WIDTH = 1.6;
 const BAND_OPACITY = 0.22;
 const LIP_OPACITY = 0.52;
 const MINT_OPACITY = 0.2;
+/** The legend's mint is as bright as light skin, so its outline is darker. */
+const MINT_OUTLINE_COLOUR = colord(legendColours.mint).darken(0.22).toHex();
 const MINT_DASHES = [3 * UNITS_PER_POINT, 3 * UNITS_PER_POINT];
 
 export function getPatchFill({ colour, emphasis, items }: PatchGroup): PatchFill {
@@ -42,8 +45,9 @@ export function getPatchFill({ colour, emphasis, items }: PatchGroup): PatchFill
 
 export function getPatchStroke({ colour, emphasis }: PatchGroup): PatchStroke {
   const isSelected = emphasis === 'selected';
+  const outlineColour = colour === 'mint' ? MINT_OUTLINE_COLOUR : legendColours[colour];
   return {
-    stroke: isSelected ? colours.line : legendColours[colour],
+    stroke: isSelected ? colours.line : outlineColour,
     strokeOpacity: emphasis === 'dimmed' ? opacities.dimmed : 0.95,
     strokeWidth: (isSelected ? 1.6 : 0.9) * UNITS_PER_POINT,
     strokeDasharray: colour === 'mint' ? MINT_DASHES : undefined,

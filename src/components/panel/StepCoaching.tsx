@@ -20,10 +20,7 @@ export function StepCoaching({ items }: StepCoachingProps): ReactElement {
   const [item] = items;
   const isNatural = item.colour === 'mint';
   const { reason, where, shade, tool, blend, check } = isNatural
-    ? {
-        ...getNaturalCoaching(skinTone),
-        where: [...new Set(items.map(({ region }) => getRegionName(region)))].join(' · '),
-      }
+    ? getNaturalCoaching(skinTone)
     : { ...getCoaching(item, skinTone), reason: item.reason };
   return (
     <>
@@ -34,6 +31,16 @@ export function StepCoaching({ items }: StepCoachingProps): ReactElement {
       <FactRow label="Check" value={check} />
       <FactRow label="Shade" value={shade} />
       <SkinTonePicker />
+      {isNatural &&
+        items.map(naturalItem => {
+          const coaching = getCoaching(naturalItem, skinTone);
+          return (
+            <AppText key={naturalItem.id} colour={colours.textSecondary}>
+              <AppText variant="label">{getRegionName(naturalItem.region)}.</AppText>{' '}
+              {coaching.blend}. {coaching.check}.
+            </AppText>
+          );
+        })}
       {isNatural && (
         <AppText variant="caption" colour={colours.textSecondary}>
           {NOTICES.meshUnchanged}
