@@ -36,9 +36,9 @@ async function openZoomableLesson(page) {
       const errorY = y + (origin.y - initial.y) * zoom - target.y;
       expect(Math.hypot(errorX, errorY)).toBeLessThan(tolerance);
     },
-    async pinchAt(centre, startSpan, endSpan) {
+    async pinchAt(centre, startSpan, endSpan, stepCount = 20) {
       await touchscreen.pressFingers(...createFingerPair(centre, startSpan));
-      await touchscreen.moveFingers(createFingerPair(centre, endSpan), 20);
+      await touchscreen.moveFingers(createFingerPair(centre, endSpan), stepCount);
       await touchscreen.liftAllFingers();
     },
     async dragBetween(start, end) {
@@ -64,6 +64,12 @@ test('acceptance 12: pinching a teaching image zooms about the fingers and stops
   expect(await readZoom()).toBeCloseTo(5, 4);
   await expect(page.getByTestId('zoom-level')).toHaveText('5×');
   await expect(getButton(page, 'Zoom in')).toBeDisabled();
+
+  await test.step('two quick pinches are not a double tap', async () => {
+    await pinchAt(focalPoint, 30, 50, 1);
+    await pinchAt(focalPoint, 30, 50, 1);
+    expect(await readZoom()).toBeCloseTo(5, 4);
+  });
 
   await test.step('pan stops at the corner of the picture', async () => {
     for (let dragIndex = 0; dragIndex < 4; dragIndex++) {
