@@ -75,7 +75,7 @@ export function startHostSession({
     restartSilenceTimer();
     connection.sendText(ACCEPTED_MESSAGE);
     state.setValue('connected');
-    stream.flush();
+    stream.sendDueMessage();
   }
 
   function refuseClient(connection: WebSocketConnection): void {
@@ -106,7 +106,7 @@ export function startHostSession({
           refuseClient(connection);
         }
       },
-      onDrain: () => stream?.flush(),
+      onDrain: () => stream?.sendDueMessage(),
       onClose(closeCode) {
         if (connection === viewer) {
           endSession(isDeliberateClose(closeCode) ? 'viewerDisconnected' : 'connectionLost');

@@ -7,7 +7,7 @@ export type StreamContent = Omit<StreamFrame, 't'> | null;
 
 export interface ViewerStream {
   /** Sends the current content if it is due and both the rate limit and the socket allow it. */
-  flush(): void;
+  sendDueMessage(): void;
   stop(): void;
 }
 
@@ -16,7 +16,7 @@ const MIN_FRAME_INTERVAL_MS = Math.ceil(1000 / MAX_FRAMES_PER_SECOND);
 const HEARTBEAT_INTERVAL_MS = 1000;
 
 /**
- * Sends `content` on each change and once a second without one, from the first `flush()` on.
+ * Sends `content` on each change and once a second without one, once `sendDueMessage` is called.
  * Content is read and encoded only when it can be sent, so stale frames cost nothing.
  */
 export function createViewerStream(
@@ -33,15 +33,15 @@ export function createViewerStream(
 
   function requestSend(): void {
     isDue = true;
-    flush();
+    sendDueMessage();
   }
 
   function endThrottle(): void {
     isThrottled = false;
-    flush();
+    sendDueMessage();
   }
 
-  function flush(): void {
+  function sendDueMessage(): void {
     if (!isDue || isThrottled || !connection.isWritable()) {
       return;
     }
@@ -61,7 +61,7 @@ export function createViewerStream(
   }
 
   return {
-    flush,
+    sendDueMessage,
     stop() {
       unsubscribe();
       clearInterval(pingTimer);
